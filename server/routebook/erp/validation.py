@@ -1,0 +1,89 @@
+"""Checks feed rows against their schemas, without touching the database."""
+
+from collections.abc import Iterator, Mapping, Sequence
+from functools import cache
+from typing import Any, TypeVar
+
+from pydantic import ValidationError, create_model
+from pydantic.alias_generators import to_camel
+
+from routebook.erp.protocol import ChangePage, Row, RowError, SourceLocation
+from routebook.erp.schemas import TABLE_SCHEMAS, CompanyRow, DocumentResult, FeedRow
+
+RowType = TypeVar("RowType", bound=FeedRow)
+
+MAX_QUOTED_VALUE_LENGTH = 60
+RECORD_SCHEMAS: dict[str, type[FeedRow]] = {"results": DocumentResult, "company": CompanyRow}
+
+
+def remove_absent_fields(row: Row) -> dict[str, Any]:
+    return {name: value for name, value in row.items() if value is not None and value != ""}
+
+
+def validate_rows(
+    table: str,
+    schema: type[RowType],
+    rows: Sequence[Row],
+    locations: Sequence[SourceLocation] | None = None,
+) -> Iterator[RowType | RowError]:
+    """Yield, for each of `rows` in order, its parsed value or its first error."""
+    for index, row in enumerate(rows):
+        location = locations[index] if locations else None
+        if not isinstance(row, dict | Mapping):
+            yield RowError(table, "The row must be an object.", location=location)
+            continue
+        try:
+            yield schema.model_validate(remove_absent_fields(row))
+        except ValidationError as error:
+            field_name, message = describe_validation_error(error)
+            yield RowError(table, message, field_name, row, location)
+
+
+def describe_validation_error(error: ValidationError) -> tuple[str, str]:
+    """Return the field name and the message of the first problem in `error`."""
+    problem = error.errors(include_url=False)[0]
+    field_name = str(problem["loc"][0]) if problem["loc"] else ""
+    if problem["type"] == "missing":
+        return field_name, "A value is required."
+    value = repr(str(problem["input"])[:MAX_QUOTED_VALUE_LENGTH])
+    return field_name, f"{problem['msg']}; received {value}."
+
+
+def find_unknown_tables(page: ChangePage) -> list[RowError]:
+    names = {*page.tables, *page.deletions, *page.snapshot_tables} - TABLE_SCHEMAS.keys()
+    return [RowError(name, "The table name is unknown.") for name in sorted(names)]
+
+
+def validate_page(page: ChangePage) -> Iterator[tuple[str, FeedRow | RowError]]:
+    """Yield each row of `page` as (table name, parsed row or error), deletions excepted."""
+    for error in [*page.row_errors, *find_unknown_tables(page)]:
+        yield error.table, error
+    sections = {
+        **page.tables,
+        "results": page.results,
+        "company": [] if page.company is None else [page.company],
+    }
+    for table, schema in (TABLE_SCHEMAS | RECORD_SCHEMAS).items():
+        rows = sections.get(table, ())
+        for outcome in validate_rows(table, schema, rows, page.locations.get(table)):
+            yield table, outcome
+
+
+@cache
+def get_partial_schema(schema: type[FeedRow], field_names: tuple[str, ...]) -> type[FeedRow]:
+    """Return a schema with only the `field_names` of `schema`."""
+    fields: dict[str, Any] = {
+        name: (schema.model_fields[name].annotation, schema.model_fields[name])
+        for name in field_names
+    }
+    return create_model(f"Partial{schema.__name__}", __base__=FeedRow, **fields)
+
+
+def format_row_key(error: RowError) -> str:
+    """Return the key of the skipped row as text, such as "customerId=C1, id=D7"."""
+    schema = (TABLE_SCHEMAS | RECORD_SCHEMAS).get(error.table)
+    names = map(to_camel, (*schema.key_fields, *schema.identity_fields)) if schema else ()
+    row = remove_absent_fields(error.row)
+    return ", ".join(
+        f"{name}={str(row[name])[:MAX_QUOTED_VALUE_LENGTH]}" for name in names if name in row
+    )
