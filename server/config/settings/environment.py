@@ -1,0 +1,3 @@
+from environ import Env
+
+env = Env()

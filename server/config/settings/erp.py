@@ -1,0 +1,5 @@
+"""Settings of the ERP exchange."""
+
+from typing import Any
+
+ERP_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}

@@ -1,0 +1,1 @@
+"""Helpers shared by every app. This package has no tables and imports no app."""
