@@ -1,0 +1,3 @@
+export default `
+CREATE INDEX customers_by_route ON customers (routeId, visitDay);
+`;

@@ -1,0 +1,3 @@
+export default `
+CREATE INDEX products_by_group ON products (groupId);
+`;
