@@ -1,0 +1,102 @@
+import { createStore } from 'zustand/vanilla';
+
+import { getSyncState } from '../db/syncState';
+import { ApiError, isUnreachableError } from '../services/apiErrors';
+import { synchronize } from '../sync/synchronize';
+import { createSyncQueue } from '../sync/syncQueue';
+import { isSendingAutomatically, subscribeToSyncTriggers } from '../sync/syncTriggers';
+
+/**
+ * Coordinates the syncs of one session.
+ * - `error` is null or `{ kind, mode }` of the last sync: an ApiError kind, or `local`.
+ * - `progress` is `{ upload?, download? }` of the current or last sync that the user can follow.
+ * - `isBackground` marks a running sync that started by itself after the first one.
+ * - `syncState` is null until it is loaded, then as `getSyncState` returns it.
+ */
+export function createSyncStore({ database, apiClient, services, token, ...callbacks }) {
+  const { clock, network, crashReporter } = services;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  let unsubscribeFromTriggers = null;
+
+  return createStore((set, get) => {
+    async function performSync({ mode, isAutomatic }) {
+      const syncState = await getSyncState(database);
+      const isBackground = isAutomatic && syncState.lastFullAt !== null;
+      const isOnline = await network.isOnline();
+      set({ syncState, isOnline });
+      if (!isOnline) throw new ApiError({ kind: 'offline' });
+
+      set({ isRunning: true, isBackground, ...(!isBackground && { error: null, progress: {} }) });
+      const { user } = await synchronize({
+        database,
+        apiClient,
+        clock,
+        signal,
+        mode,
+        includesUpload: !isAutomatic || (await isSendingAutomatically(database)),
+        onProgress(update) {
+          if (!isBackground) set({ progress: { ...get().progress, ...update } });
+        },
+      });
+      set({
+        syncState: await getSyncState(database),
+        isRunning: false,
+        error: null,
+        completedSyncCount: get().completedSyncCount + 1,
+      });
+      callbacks.onUserChanged(user);
+    }
+
+    function handleFailure(error, { mode }) {
+      const isApiError = error instanceof ApiError;
+      set({ isRunning: false, error: { kind: isApiError ? error.kind : 'local', mode } });
+      // Only a changed connection justifies trying again without the user.
+      if (!isUnreachableError(error)) queue.dropAutomaticRequest();
+      if (!isApiError) crashReporter.reportError(error);
+      else if (error.kind === 'unauthorized') callbacks.onUnauthorized();
+    }
+
+    const queue = createSyncQueue(async (request) => {
+      try {
+        if (!signal.aborted) await performSync(request);
+      } catch (error) {
+        if (signal.aborted) set({ isRunning: false });
+        else handleFailure(error, request);
+      }
+    });
+    const runAutomaticSync = () => queue.enqueue({ mode: 'diff', isAutomatic: true });
+
+    return {
+      isRunning: false,
+      isBackground: false,
+      isOnline: true,
+      error: null,
+      progress: null,
+      syncState: null,
+      completedSyncCount: 0,
+
+      /** Uploads, then downloads. Never rejects; a failure is in `error`. */
+      runSync: ({ mode }) => queue.enqueue({ mode, isAutomatic: false }),
+
+      /** Subscribes to the automatic triggers and downloads, in full if it never has. */
+      start() {
+        unsubscribeFromTriggers ??= subscribeToSyncTriggers({
+          database,
+          services,
+          token,
+          onTrigger: runAutomaticSync,
+          onNetworkChange: (isOnline) => set({ isOnline }),
+        });
+        return runAutomaticSync();
+      },
+
+      /** Aborts the current request for good. The database can close once this resolves. */
+      stop() {
+        unsubscribeFromTriggers?.();
+        abortController.abort();
+        return queue.waitUntilIdle();
+      },
+    };
+  });
+}
