@@ -1,7 +1,7 @@
 import { fromScaledInteger, Scale } from '../utils/decimal';
 
 // SQLite gives a type that contains INT integer affinity, and one that contains TEXT text affinity.
-const SCALE_BY_TYPE = {
+export const SCALE_BY_TYPE = {
   AMOUNT_INTEGER: Scale.amount,
   PRICE_INTEGER: Scale.price,
   QUANTITY_INTEGER: Scale.quantity,
