@@ -93,7 +93,7 @@ class ErpConnector(Protocol):
     def fetch_changes(self, cursor: str) -> Iterator[ChangePage]:
         """Yield the changes since `cursor`, or everything when it is empty.
 
-        Nothing is imported unless the iterator ends without an exception. Tables may come in
+        No table is imported unless the iterator ends without an exception. Tables may come in
         any order. An iterator without pages means that the ERP has published nothing new.
         """
 

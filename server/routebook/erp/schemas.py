@@ -11,14 +11,16 @@ from uuid import UUID
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
+from routebook.core.columns import KEY, MAX_TEXT_LENGTH
+
 # PostgreSQL cannot store a NUL character.
 WITHOUT_NUL = r"^[^\x00]*$"
 MAX_MAGNITUDE = Decimal(999_999_999)
 MAX_INTEGER = 2**31 - 1
 
-Identifier = Annotated[str, Field(min_length=1, max_length=64, pattern=WITHOUT_NUL)]
-OptionalCode = Annotated[str, Field(max_length=64, pattern=WITHOUT_NUL)]
-Text = Annotated[str, Field(max_length=2000, pattern=WITHOUT_NUL)]
+Identifier = Annotated[str, Field(min_length=1, max_length=KEY["max_length"], pattern=WITHOUT_NUL)]
+OptionalCode = Annotated[str, Field(max_length=KEY["max_length"], pattern=WITHOUT_NUL)]
+Text = Annotated[str, Field(max_length=MAX_TEXT_LENGTH, pattern=WITHOUT_NUL)]
 Name = Annotated[str, Field(min_length=1, max_length=255, pattern=WITHOUT_NUL)]
 Number = Annotated[Decimal, Field(ge=-MAX_MAGNITUDE, le=MAX_MAGNITUDE)]
 NonNegativeNumber = Annotated[Decimal, Field(ge=0, le=MAX_MAGNITUDE)]

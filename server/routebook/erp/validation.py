@@ -8,7 +8,7 @@ from pydantic import ValidationError, create_model
 from pydantic.alias_generators import to_camel
 
 from routebook.erp.protocol import ChangePage, Row, RowError, SourceLocation
-from routebook.erp.schemas import TABLE_SCHEMAS, CompanyRow, DocumentResult, FeedRow
+from routebook.erp.schemas import TABLE_SCHEMAS, CompanyRow, DocumentResult, FeedRow, Identifier
 
 RowType = TypeVar("RowType", bound=FeedRow)
 
@@ -79,6 +79,29 @@ def get_partial_schema(schema: type[FeedRow], field_names: tuple[str, ...]) -> t
     return create_model(f"Partial{schema.__name__}", __base__=FeedRow, **fields)
 
 
+def parse_row_key(schema: type[FeedRow], row: Row) -> FeedRow | None:
+    """Return the fields that identify an invalid `row`, or None if they are invalid too."""
+    values = remove_absent_fields(row)
+    field_names = schema.key_fields + (() if "id" in values else schema.identity_fields)
+    try:
+        return get_partial_schema(schema, field_names).model_validate(values)
+    except ValidationError:
+        return None
+
+
+@cache
+def get_key_schema(schema: type[FeedRow]) -> type[FeedRow]:
+    """Return the schema of a deletion, in which no key field may be absent."""
+    fields: dict[str, Any] = dict.fromkeys(schema.key_fields, (Identifier, ...))
+    return create_model(f"{schema.__name__}Key", __base__=FeedRow, **fields)
+
+
+def validate_deletions(page: ChangePage) -> Iterator[tuple[str, FeedRow | RowError]]:
+    for table, schema in TABLE_SCHEMAS.items():
+        for outcome in validate_rows(table, get_key_schema(schema), page.deletions.get(table, ())):
+            yield table, outcome
+
+
 def format_row_key(error: RowError) -> str:
     """Return the key of the skipped row as text, such as "customerId=C1, id=D7"."""
     schema = (TABLE_SCHEMAS | RECORD_SCHEMAS).get(error.table)
@@ -87,3 +110,12 @@ def format_row_key(error: RowError) -> str:
     return ", ".join(
         f"{name}={str(row[name])[:MAX_QUOTED_VALUE_LENGTH]}" for name in names if name in row
     )
+
+
+def format_source(error: RowError) -> str:
+    """Return the origin of the error as text, such as "debts.csv, line 7, column Total"."""
+    if error.location is None:
+        return ""
+    source = f"{error.location.file}, line {error.location.line}"
+    column = error.location.columns.get(error.field_name)
+    return f"{source}, column {column}" if column else source

@@ -1,0 +1,6 @@
+from django.contrib import admin
+
+
+class BackOfficeSite(admin.AdminSite):
+    site_header = "Routebook"
+    site_title = "Routebook back office"
