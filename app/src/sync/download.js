@@ -11,7 +11,12 @@ async function stageAllPages({ database, apiClient, query, signal, onProgress })
     // If staging fails, nothing awaits that request.
     if (request) request.catch(() => {});
     const { header, stagedCounts } = await stagePage(database, page);
-    onProgress?.({ ...page.progress, rowCounts: header.rowCounts, stagedCounts });
+    onProgress?.({
+      ...page.progress,
+      hasMore: page.hasMore,
+      rowCounts: header.rowCounts,
+      stagedCounts,
+    });
   }
 }
 
