@@ -8,7 +8,7 @@ from decimal import Decimal
 from typing import Annotated, ClassVar, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 from routebook.core.columns import KEY, MAX_TEXT_LENGTH
@@ -29,6 +29,8 @@ Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
 ]
+# Receipt ids are compared as text, so every spelling of a UUID becomes the canonical one.
+ReceiptId = Annotated[UUID, AfterValidator(str)]
 DocumentKind = Literal["order", "receipt", "remark", "incident", "visit"]
 
 ZERO = Decimal(0)
@@ -133,7 +135,7 @@ class DebtRow(CustomerChildRow):
     due_date: Date
     amount: Number
     paid: Number = ZERO
-    posted_receipt_ids: list[UUID]
+    posted_receipt_ids: list[ReceiptId]
 
 
 class InvoiceLineRow(CustomerChildRow):
