@@ -1,0 +1,17 @@
+import path from 'node:path';
+
+import { toCalendarDate } from '../../app/src/utils/dates';
+import { createDemoCompany } from '../fixtures';
+import { DATA_DIRECTORY } from '../stack/paths';
+import { openDecisionLog } from './decisionLog';
+import { startErpSimulator } from './startErpSimulator';
+
+startErpSimulator({
+  company: createDemoCompany({ today: toCalendarDate(new Date()) }),
+  port: Number(process.env.ERP_PORT),
+  token: process.env.ERP_TOKEN,
+  ...openDecisionLog(path.join(DATA_DIRECTORY, 'erp-decisions.jsonl')),
+}).then((simulator) => {
+  // Stopping decides the documents that still wait, which the server would not send again.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, simulator.stop);
+});

@@ -1,0 +1,55 @@
+import path from 'node:path';
+
+import { expect, test } from '@playwright/test';
+
+import { LOGINS } from '../../dev/fixtures';
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+
+const LOAD_TIMEOUT_MS = 90_000;
+
+/** Loads the app, and fails at once with the bundler's message if the bundle does not build. */
+export async function openApp(page) {
+  const [bundle] = await Promise.all([
+    page.waitForResponse((response) => response.request().resourceType() === 'script', {
+      timeout: LOAD_TIMEOUT_MS,
+    }),
+    page.goto('/'),
+  ]);
+  if (!bundle.ok()) {
+    const { message } = await (await fetch(bundle.url())).json();
+    throw new Error(`The preview bundle does not build: ${message}`);
+  }
+}
+
+/** Opens the app and submits the sign-in form. */
+export async function submitSignIn(page, { email, password } = LOGINS.marta) {
+  await openApp(page);
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Signs in and waits for the first sync, after which the tabs appear. */
+export async function signIn(page, login) {
+  await submitSignIn(page, login);
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible({
+    timeout: LOAD_TIMEOUT_MS,
+  });
+}
+
+export const goOffline = (page) => page.context().setOffline(true);
+
+export const goOnline = (page) => page.context().setOffline(false);
+
+/** Writes screenshots/<project>/<name>.png once fonts and visible pictures have loaded. */
+export async function captureScreen(page, name) {
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+  const projectName = test.info().project.name;
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots', projectName, `${name}.png`),
+    animations: 'disabled',
+  });
+}
