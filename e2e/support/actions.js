@@ -29,12 +29,11 @@ export async function submitSignIn(page, { email, password } = LOGINS.marta) {
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
-/** Signs in and waits for the first sync, after which the tabs appear. */
+/** Signs in, waits for the first sync and continues to the first tab. */
 export async function signIn(page, login) {
   await submitSignIn(page, login);
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible({
-    timeout: LOAD_TIMEOUT_MS,
-  });
+  await page.getByRole('button', { name: 'Continue' }).click({ timeout: LOAD_TIMEOUT_MS });
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 }
 
 export const goOffline = (page) => page.context().setOffline(true);
