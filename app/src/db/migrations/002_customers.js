@@ -1,3 +1,27 @@
+// Derived tables, maintained by db/customerSummaries.js.
 export default `
-CREATE INDEX customers_by_route ON customers (routeId, visitDay);
+CREATE TABLE customer_summaries (
+  customerId TEXT PRIMARY KEY,
+  -- The later of the ERP's lastSaleDate and the last sale in the history; '' for never.
+  lastInvoicedDate TEXT NOT NULL,
+  hasPromotion INTEGER NOT NULL,
+  hasClearance INTEGER NOT NULL
+) WITHOUT ROWID;
+
+-- One row for each customer with a valid schedule; see getVisitCycle.
+CREATE TABLE visit_cycles (
+  visitDay INTEGER,
+  customerId TEXT,
+  routeId TEXT,
+  firstDueDay INTEGER NOT NULL,
+  cycleDays INTEGER NOT NULL,
+  PRIMARY KEY (visitDay, customerId)
+) WITHOUT ROWID;
+
+-- The active products on offer when customer_summaries was last computed.
+CREATE TABLE product_offers (
+  type TEXT CHECK (type IN ('promotion', 'clearance')),
+  productId TEXT,
+  PRIMARY KEY (type, productId)
+) WITHOUT ROWID;
 `;
