@@ -52,10 +52,12 @@ export function createFormatter({ locale, currency }) {
   const formatTime = (instant) => timeFormat.format(new Date(instant));
 
   return {
+    currencySymbol: wholeMoneyFormat.format(0).replace(/[\p{N}\s]/gu, ''),
     formatMoney: (amount) => moneyFormat.format(Number(amount)),
     formatWholeMoney: (amount) => wholeMoneyFormat.format(Number(roundDecimal(amount, 0))),
     formatPrice: (price) => priceFormat.format(Number(price)),
     formatNumber: (value) => numberFormat.format(Number(value)),
+    formatDistance: (kilometres) => `${numberFormat.format(Number(kilometres.toFixed(1)))} km`,
     /** `percentage` is out of 100. */
     formatPercent: (percentage, scale = 1) =>
       `${numberFormat.format(Number(roundDecimal(percentage, scale)))}%`,

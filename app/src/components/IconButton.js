@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function IconButton({
+  icon,
+  color = 'primary',
+  size = 24,
+  onPress,
+  style,
+  ...props
+}) {
+  return (
+    <Touchable onPress={() => onPress()} style={[styles.button, style]} {...props}>
+      <Icon name={icon} size={size} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

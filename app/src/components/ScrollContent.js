@@ -1,0 +1,29 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CONTENT_COLUMN, Spacing } from '../constants/theme';
+import useRefreshControl from '../hooks/useRefreshControl';
+
+/** Scrolling page content with the page margins, for a bounded number of cards. */
+export default function ScrollContent({ isRefreshable, children, ...props }) {
+  const refreshControl = useRefreshControl(isRefreshable);
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: Spacing.sm,
+    paddingHorizontal: Spacing.lg,
+    paddingVertical: Spacing.md,
+  },
+});

@@ -1,0 +1,14 @@
+/** Wording that more than one screen shows. */
+export const Messages = {
+  offline: 'No connection; work continues offline.',
+  needsConnection: 'Needs connection',
+  saveFailed: 'That was not saved. Nothing else changed; try again.',
+};
+
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'What you typed here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
