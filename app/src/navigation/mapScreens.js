@@ -1,0 +1,3 @@
+import RouteMapScreen from '../screens/RouteMapScreen';
+
+export const mapScreens = { shared: {}, sellerOnly: { RouteMap: RouteMapScreen } };
