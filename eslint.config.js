@@ -66,7 +66,7 @@ module.exports = [
   },
   ...expoConfig,
   prettierConfig,
-  { rules: { eqeqeq: 'error', 'prefer-const': 'error' } },
+  { rules: { eqeqeq: 'error', 'prefer-const': 'error', 'import/no-named-as-default': 'off' } },
   {
     ignores: ['app/src/**', 'app/App.js', 'app/index.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
