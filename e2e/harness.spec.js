@@ -1,13 +1,13 @@
-import { createDemoRemark, expect, goOffline, SCENARIO_CUSTOMERS, signIn, test } from './support';
+import { createDemoRemark, expect, goOffline, openApp, test } from './support';
 
-test('signing in shows the demo route on the fixed Monday', async ({ page }) => {
-  await signIn(page);
+test('the phone clock starts on the fixed Monday morning', async ({ page }) => {
+  await openApp(page);
 
-  await expect(page.getByText(SCENARIO_CUSTOMERS.nearLimit.name)).toBeVisible();
+  expect(await page.evaluate(() => new Date().toISOString())).toMatch(/^2027-01-11T09:4/);
 });
 
 test('going offline disconnects the page from the backend', async ({ page, backend }) => {
-  await page.goto('/');
+  await openApp(page);
   await goOffline(page);
 
   await expect(page.evaluate((url) => fetch(url), `${backend.apiUrl}/health`)).rejects.toThrow(

@@ -34,7 +34,7 @@ export function createChangeFeed({ erp, epoch, pageRows }) {
     return {
       ...pager.readFirstPage({ entries, finalCursor: `${epoch}:${version}` }),
       company: erp.company,
-      catalogueVersion: erp.getCatalogueVersion() ?? undefined,
+      catalogueVersion: erp.getCatalogueVersion() ?? '',
       snapshotTables: isSnapshot ? FEED_TABLES : [],
     };
   }

@@ -47,7 +47,12 @@ function addSyncRoutes(app, { erp, getNow, pageRows }) {
       return sendInvalid(response, 'Every table must be a list of records.');
     }
     if (batches.flatMap(({ records }) => records).length > MAX_RECORD_COUNT) {
-      return sendError(response, 413, 'too_large', `Send at most ${MAX_RECORD_COUNT} records.`);
+      return sendError(
+        response,
+        413,
+        'too_many_records',
+        `Send at most ${MAX_RECORD_COUNT} records.`,
+      );
     }
     const results = batches.flatMap(({ kind, records }) =>
       records.map((record) => uploadRecord(user, kind, record)),

@@ -19,8 +19,11 @@ function canReplace(kind, storedRecord, record) {
   return storedRecord.status === 'Rejected' && !storedRecord.resolution;
 }
 
-function getInitialStatus(store, kind, record) {
-  if (record.resolution) return { status: 'Rejected', rejectionReason: '' };
+function getInitialStatus(store, kind, record, storedRecord) {
+  if (record.resolution) {
+    const rejectionReason = storedRecord?.rejectionReason ?? '';
+    return { status: 'Rejected', rejectionReason, ...(kind === 'incident' && { isOpen: false }) };
+  }
   const ruleError = findRuleError(store, kind, record);
   if (ruleError) return { status: 'Rejected', rejectionReason: ruleError };
   return { status: record.outcome === 'planned' ? 'Accepted' : 'Sent', rejectionReason: '' };
@@ -30,6 +33,10 @@ function getInitialStatus(store, kind, record) {
 export function createRecordUploader(erp) {
   const { store } = erp;
   const uploadedContents = new Map();
+  // A seller may still upload work for a customer that was theirs when this server started.
+  const initialSellers = new Map(
+    store.listRows('customers').map((row) => [row.id, getCustomerSeller(store, row)]),
+  );
 
   function findScopeError(user, kind, record, storedRecord) {
     const customer = store.getRow('customers', { id: record.customerId });
@@ -37,7 +44,8 @@ export function createRecordUploader(erp) {
     const isAuthor = (storedRecord ?? record).sellerCode === user.sellerCode;
     if (storedRecord && (isAuthor || (kind === 'remark' && isOwnCustomer))) return null;
     if (!isAuthor) return 'This record belongs to another seller.';
-    return isOwnCustomer ? null : 'This customer is not one of yours.';
+    const isFormerCustomer = initialSellers.get(record.customerId) === user.sellerCode;
+    return isOwnCustomer || isFormerCustomer ? null : 'This customer is not one of yours.';
   }
 
   return function uploadRecord(user, kind, record) {
@@ -69,7 +77,7 @@ export function createRecordUploader(erp) {
       };
     }
 
-    const initialStatus = getInitialStatus(store, kind, record);
+    const initialStatus = getInitialStatus(store, kind, record, storedRecord);
     uploadedContents.set(contentKey, record);
     storeRecord(store, kind, { ...SERVER_FIELDS[kind], ...record, ...initialStatus });
     if (initialStatus.status === 'Sent') {

@@ -57,7 +57,7 @@ async function waitForApi(api, apiUrl) {
 }
 
 async function startParts(options, addCleanup) {
-  const { today, company, withWorker, replyDelayMs, shouldImport } = options;
+  const { today, company, withWorker, withFiles, replyDelayMs, shouldImport } = options;
   const baseEnv = readServerEnvironment();
   await checkServerPrerequisites(baseEnv);
 
@@ -86,7 +86,8 @@ async function startParts(options, addCleanup) {
   if (env.REDIS_URL === baseEnv.REDIS_URL) addCleanup(() => runner.runCommand('delete_redis_keys'));
   const api = startPython(getApiArguments({ host: LOOPBACK_HOST, port }), env);
   addCleanup(api.stop);
-  const runExchange = () => runner.runManagementCommand('run_erp_exchange');
+  const runExchange = () =>
+    runner.runManagementCommand('run_erp_exchange', ...(withFiles ? [] : ['--skip-files']));
   await runner.runManagementCommand('migrate');
   await runner.runCommand('load_test_logins', company.logins);
   if (shouldImport) await runExchange();
@@ -130,12 +131,14 @@ async function startParts(options, addCleanup) {
 /**
  * Starts the real server and the ERP simulator on free ports, with a database and a Redis prefix
  * of their own and with `company` imported. The server's clock starts on `today`. Without a worker,
- * nothing is exchanged with the ERP until `runExchange` is called. `env` overrides server settings.
+ * nothing is exchanged with the ERP until `runExchange` is called. `withFiles` also copies the
+ * photos and the PDF. `env` overrides server settings.
  */
 export async function startStack({
   today = TEST_TODAY,
   company = createDemoCompany({ today }),
   withWorker = false,
+  withFiles = withWorker,
   replyDelayMs = withWorker ? 1000 : 0,
   shouldImport = true,
   env = {},
@@ -151,7 +154,7 @@ export async function startStack({
   }
 
   try {
-    const options = { today, company, withWorker, replyDelayMs, shouldImport, env };
+    const options = { today, company, withWorker, withFiles, replyDelayMs, shouldImport, env };
     const parts = await startParts(options, (cleanup) => cleanups.push(cleanup));
     return {
       ...parts,

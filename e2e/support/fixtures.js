@@ -29,7 +29,7 @@ export const test = base.extend({
   ],
 
   backend: [
-    ({ backendPool, companyOptions }, use) => backendPool.useBackend(companyOptions, use),
+    ({ backendPool, companyOptions }, use) => backendPool.lendBackend(companyOptions, use),
     { timeout: BACKEND_TIMEOUT_MS },
   ],
 
