@@ -1,5 +1,5 @@
 import pytest
-from django.core.cache import cache
+from django.core.cache import caches
 from hypothesis import settings as hypothesis_settings
 
 from tests.factories import CustomerFactory, ManagerFactory, UserFactory
@@ -10,7 +10,8 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(autouse=True)
 def _isolate_cache_and_media(settings, tmp_path):
-    cache.clear()
+    for cache in caches.all():
+        cache.clear()
     settings.MEDIA_ROOT = tmp_path / "media"
 
 

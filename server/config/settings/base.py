@@ -34,6 +34,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "routebook.core.database.release_connection_middleware",
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
@@ -92,6 +93,8 @@ LOGGING = {
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "django": {"handlers": [], "level": "WARNING"},
+        # Access lines would hold client addresses and the tokens of set-password links.
+        "uvicorn.access": {"level": "WARNING"},
         "routebook": {"level": env.str("LOG_LEVEL", default="INFO")},
     },
 }

@@ -20,6 +20,7 @@ CACHES = {
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
     },
+    "process": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "LOCATION": "process"},
 }
 
 CHANNEL_LAYERS = {
@@ -41,6 +42,10 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     **ERP_BEAT_SCHEDULE,
+    "purge-tokens": {
+        "task": "routebook.accounts.tasks.purge_expired_tokens",
+        "schedule": 6 * 60 * 60,
+    },
     "purge-tombstones": {
         "task": "routebook.sync.tasks.purge_expired_tombstones",
         "schedule": 6 * 60 * 60,

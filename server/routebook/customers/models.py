@@ -114,7 +114,6 @@ class UploadedRecord(CustomerRow):
     created_at = models.DateTimeField()
     status = models.CharField(max_length=10, choices=RecordStatus, default=RecordStatus.SENT)
     rejection_reason = models.TextField(blank=True)
-    content_hash = models.CharField(max_length=64, blank=True, editable=False)
 
     class Meta(CustomerRow.Meta):
         abstract = True

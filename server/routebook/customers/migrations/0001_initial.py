@@ -184,7 +184,6 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("rejection_reason", models.TextField(blank=True)),
-                ("content_hash", models.CharField(blank=True, editable=False, max_length=64)),
                 ("text", models.TextField(blank=True)),
                 ("updated_at", models.DateTimeField()),
                 (
@@ -242,7 +241,6 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("rejection_reason", models.TextField(blank=True)),
-                ("content_hash", models.CharField(blank=True, editable=False, max_length=64)),
                 (
                     "outcome",
                     models.CharField(

@@ -39,7 +39,6 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("rejection_reason", models.TextField(blank=True)),
-                ("content_hash", models.CharField(blank=True, editable=False, max_length=64)),
                 ("total", models.DecimalField(decimal_places=2, max_digits=14)),
                 (
                     "resolution",

@@ -38,7 +38,6 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("rejection_reason", models.TextField(blank=True)),
-                ("content_hash", models.CharField(blank=True, editable=False, max_length=64)),
                 ("delivery_date", models.DateField()),
                 ("comment", models.TextField(blank=True)),
                 ("delivery_note", models.TextField(blank=True)),
@@ -174,7 +173,6 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("rejection_reason", models.TextField(blank=True)),
-                ("content_hash", models.CharField(blank=True, editable=False, max_length=64)),
                 (
                     "order_id",
                     models.CharField(blank=True, db_collation="C", max_length=100, null=True),
