@@ -62,6 +62,12 @@ class ExchangeRun(models.Model):
         return f"Exchange {self.pk}"
 
 
+# An exchange that changed nothing and met no problem.
+IDLE_RUN = models.Q(
+    status=ExchangeRun.Status.SUCCEEDED, changed_count=0, deleted_count=0, error_count=0
+)
+
+
 class ExchangeRowError(models.Model):
     run = models.ForeignKey(
         ExchangeRun, models.CASCADE, related_name="row_errors", verbose_name="exchange"

@@ -1,0 +1,10 @@
+<details class="filter" name="filter">
+  <summary{% if not choices.0.selected %} class="is-active"{% endif %}>
+    {{ title|capfirst }}{% for choice in choices|slice:"1:" %}{% if choice.selected %}: {{ choice.display }}{% endif %}{% endfor %}
+  </summary>
+  <div class="filter-menu">
+    {% for choice in choices %}
+      <a href="{{ choice.query_string|iriencode }}"{% if choice.selected %} aria-current="true"{% endif %}>{{ choice.display }}</a>
+    {% endfor %}
+  </div>
+</details>
