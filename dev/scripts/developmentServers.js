@@ -23,9 +23,9 @@ export async function reserveAddress({ setting, defaultPort, host = DEV_HOST }) 
 export const reserveApiAddress = () =>
   reserveAddress({ setting: 'DEV_API_PORT', defaultPort: 8000 });
 
-/** Always on localhost: the preview's SQLite needs a secure context, which a LAN address is not. */
+/** Always on loopback: the preview's SQLite needs a secure context, which a LAN address is not. */
 export const reservePreviewAddress = () =>
-  reserveAddress({ setting: 'DEV_PREVIEW_PORT', defaultPort: 8082, host: 'localhost' });
+  reserveAddress({ setting: 'DEV_PREVIEW_PORT', defaultPort: 8082, host: LOOPBACK_HOST });
 
 export function joinCommand(executable, args) {
   return [executable, ...args].map((argument) => `"${argument}"`).join(' ');

@@ -73,7 +73,7 @@ runScript(async () => {
   const env = {
     PUBLIC_URL: api.url,
     ALLOWED_HOSTS: `${api.host},localhost`,
-    CORS_ALLOWED_ORIGINS: `${preview.url},http://${LOOPBACK_HOST}:${preview.port}`,
+    CORS_ALLOWED_ORIGINS: `${preview.url},http://localhost:${preview.port}`,
     MEDIA_ROOT: path.join(DATA_DIRECTORY, 'media'),
     ERP_URL: erp.url,
     ...baseEnv,
