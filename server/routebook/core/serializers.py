@@ -1,6 +1,7 @@
 """Base serializers that translate between snake_case attributes and the camelCase wire format."""
 
 from datetime import UTC, datetime
+from decimal import Decimal
 from typing import Any
 
 from django.db import models
@@ -18,7 +19,7 @@ class TextField(serializers.CharField):
     """Text that is stored exactly as it was sent."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(**({"trim_whitespace": False} | kwargs))
+        super().__init__(trim_whitespace=False, **kwargs)
 
 
 class KeyField(TextField):
@@ -44,6 +45,12 @@ class InstantField(serializers.DateTimeField):
         return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+class DecimalField(serializers.DecimalField):
+    def to_internal_value(self, data: Any) -> Decimal:
+        # Adding zero turns -0 into the 0 that PostgreSQL stores, so a repeat compares equal.
+        return super().to_internal_value(data) + 0
+
+
 class WireSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         wire_fields = {}
@@ -63,7 +70,12 @@ class RowSerializer(WireSerializer, serializers.ModelSerializer[Any]):
         models.CharField: TextField,
         models.TextField: TextField,
         models.DateTimeField: InstantField,
+        models.DecimalField: DecimalField,
     }
+
+    @classmethod
+    def get_model(cls) -> Any:
+        return cls.Meta.model
 
     def build_standard_field(self, field_name: str, model_field: Any) -> Any:
         """Give optional input its model default, and writable text the length limit."""

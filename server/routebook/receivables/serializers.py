@@ -71,8 +71,12 @@ class AllocationSerializer(RowSerializer):
 
 
 class ReceiptSerializer(RecordSerializer):
-    payments = PaymentSerializer(many=True, max_length=MAX_RECEIPT_ITEMS)
-    allocations = AllocationSerializer(many=True, max_length=MAX_RECEIPT_ITEMS)
+    payments = serializers.ListSerializer[ReceiptPayment](
+        child=PaymentSerializer(), max_length=MAX_RECEIPT_ITEMS
+    )
+    allocations = serializers.ListSerializer[ReceiptAllocation](
+        child=AllocationSerializer(), max_length=MAX_RECEIPT_ITEMS
+    )
 
     class Meta:
         model = Receipt

@@ -1,3 +1,5 @@
+from rest_framework.serializers import ListSerializer
+
 from routebook.core.serializers import RowSerializer
 from routebook.customers.serializers import (
     RECORD_FIELDS,
@@ -33,7 +35,7 @@ class OrderLineSerializer(RowSerializer):
 
 
 class OrderSerializer(RecordSerializer):
-    lines = OrderLineSerializer(many=True, max_length=MAX_ORDER_LINES)
+    lines = ListSerializer[OrderLine](child=OrderLineSerializer(), max_length=MAX_ORDER_LINES)
 
     class Meta:
         model = Order

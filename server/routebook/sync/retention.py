@@ -37,7 +37,7 @@ def _purge_table(model: type[Model], horizon_version: int) -> None:
             referrers = relation.field.model._default_manager.filter(
                 Q((relation.field.name, OuterRef("pk")))
             )
-            condition &= ~Exists(referrers)
+            condition &= ~Q(Exists(referrers))
     tombstones = model._default_manager.filter(condition)
     while row_ids := list(tombstones.values_list("pk", flat=True)[:BATCH_ROW_COUNT]):
         with transaction.atomic():

@@ -7,13 +7,19 @@ from routebook.customers.models import Customer, Remark
 from routebook.erp.models import OutboxEntry
 from routebook.receivables.models import Debt, Receipt
 from routebook.revisions.models import Revision
-from routebook.sales.models import Order
+from routebook.sales.models import Incident, Order
 from routebook.sync.retention import purge_tombstones
 from routebook.sync.tasks import purge_expired_tombstones
-from tests.factories import CustomerFactory, OrderFactory, ProductFactory, RemarkFactory
+from tests.factories import (
+    CustomerFactory,
+    IncidentFactory,
+    OrderFactory,
+    ProductFactory,
+    RemarkFactory,
+)
 from tests.support.changes import apply_erp_result, update_row
 from tests.support.client import SyncClient
-from tests.support.uploads import build_order, build_receipt
+from tests.support.uploads import build_incident, build_order, build_receipt
 
 
 def restore_database(version):
@@ -112,6 +118,20 @@ def test_after_a_restore_a_rejected_order_keeps_the_erps_reason(phone, customer)
     apply_erp_result("order", order, "Rejected", reason="Customer blocked")
 
     assert phone.upload_one("orders", order)["rejectionReason"] == "Customer blocked"
+
+
+def test_after_a_restore_an_incident_that_the_erp_echoed_returns_to_its_author(phone, customer):
+    incident = build_incident()
+    IncidentFactory(customer=customer, id=incident["id"], seller_code="", is_open=False)
+    apply_erp_result("incident", incident, "Accepted")
+
+    phone.upload_one("incidents", incident)
+
+    assert Incident.objects.values_list("seller_code", "status", "is_open").get() == (
+        "S1",
+        "Accepted",
+        False,
+    )
 
 
 @pytest.mark.parametrize(("day_count", "expected_count"), [(89, 1), (91, 0)])

@@ -73,6 +73,13 @@ def test_a_repeat_may_spell_the_same_values_differently(phone):
     assert phone.upload_one("orders", repeat)["status"] == "Sent"
 
 
+def test_a_repeat_with_a_negative_zero_is_not_a_conflict(phone):
+    incident = build_incident(promoDiff="-0.00")
+    phone.upload_one("incidents", incident)
+
+    assert phone.upload_one("incidents", incident)["status"] == "Sent"
+
+
 def test_a_repeat_returns_the_current_status(phone):
     order = build_order()
     phone.upload_one("orders", order)

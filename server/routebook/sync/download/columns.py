@@ -16,7 +16,7 @@ INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 def get_wire_columns(serializer_class: type[RowSerializer]) -> dict[str, Any]:
     """Return values_list() arguments by wire name, for the fields that are table columns."""
     model_fields = {
-        field.attname: field for field in serializer_class.Meta.model._meta.concrete_fields
+        field.attname: field for field in serializer_class.get_model()._meta.concrete_fields
     }
     return {
         to_camel_case(name): _build_column(model_fields[name])

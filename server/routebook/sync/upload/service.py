@@ -8,6 +8,7 @@ from typing import Any
 from django.db import DataError, IntegrityError, transaction
 
 from routebook.customers.models import RecordStatus, UploadedRecord
+from routebook.erp.results import get_stored_result
 from routebook.revisions.services import create_revision
 from routebook.sync.upload.access import UploadAccess, load_upload_access
 from routebook.sync.upload.parsing import RecordUpload
@@ -58,7 +59,8 @@ def _apply_record(upload: RecordUpload, access: UploadAccess, version: int) -> O
 
 def _save_record(upload: RecordUpload, access: UploadAccess, version: int) -> Outcome:
     kind = upload.kind
-    stored = kind.model._default_manager.filter(id=upload.id).first()
+    row = kind.model._default_manager.filter(id=upload.id).first()
+    stored = None if row is None or _is_erp_echo(upload, row) else row
     if not access.can_access_record(upload, stored):
         return _refuse(f"This {kind.name} belongs to another seller.")
     values = upload.values | {"seller_code": stored.seller_code if stored else access.seller_code}
@@ -73,8 +75,17 @@ def _save_record(upload: RecordUpload, access: UploadAccess, version: int) -> Ou
     if not is_follow_up and not access.can_write_for_customer(values["customer_id"]):
         return _refuse("This customer is no longer on your list. Tell your office.")
 
-    record = store_record(kind=kind, values=values, stored=stored, version=version)
+    record = store_record(kind=kind, values=values, stored=row, version=version)
     return Outcome(record.status, record.rejection_reason, is_stored=True, is_written=True)
+
+
+def _is_erp_echo(upload: RecordUpload, row: UploadedRecord) -> bool:
+    """After a database restore the ERP's feed can return an incident before its author does."""
+    return (
+        not row.seller_code
+        and row.customer_id == upload.values["customer_id"]
+        and get_stored_result(kind=upload.kind.name, record_id=upload.id) is not None
+    )
 
 
 def _is_repeat(upload: RecordUpload, values: dict[str, Any], stored: UploadedRecord) -> bool:
