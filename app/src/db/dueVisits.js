@@ -17,7 +17,8 @@ export const DUE_VISITS_SQL = `
   WHERE ${IS_SCHEDULED_SQL}
   UNION ALL
   SELECT DISTINCT date, customerId, 0 FROM visits AS planned
-  WHERE date BETWEEN $from AND $to AND outcome = 'planned' AND isEffective
+  WHERE date BETWEEN $from AND $to AND date IN (SELECT date FROM days)
+    AND outcome = 'planned' AND isEffective
     AND EXISTS (SELECT 1 FROM customers WHERE id = planned.customerId)
     AND NOT EXISTS (
       SELECT 1 FROM days CROSS JOIN visit_cycles ON visitDay = weekday
@@ -25,9 +26,9 @@ export const DUE_VISITS_SQL = `
         AND ${IS_SCHEDULED_SQL})`;
 
 /** Returns the bind parameters of DUE_VISITS_SQL. A null `routeId` means every route. */
-export function buildDueVisitParameters({ from, to, routeId = null }) {
+export function buildDueVisitParameters({ from, to, routeId = null, dayStep = 1 }) {
   const days = [];
-  for (let day = toDayNumber(from), lastDay = toDayNumber(to); day <= lastDay; day += 1) {
+  for (let day = toDayNumber(from), lastDay = toDayNumber(to); day <= lastDay; day += dayStep) {
     const date = fromDayNumber(day);
     days.push([date, day, getWeekday(date)]);
   }

@@ -1,1 +1,7 @@
-export const customerScreens = { shared: {}, sellerOnly: {} };
+import CustomerScreen from '../screens/CustomerScreen';
+import VisitPlanScreen from '../screens/VisitPlanScreen';
+
+export const customerScreens = {
+  shared: { Customer: CustomerScreen },
+  sellerOnly: { VisitPlan: VisitPlanScreen },
+};

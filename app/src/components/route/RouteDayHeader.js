@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import useFormatter from '../../hooks/useFormatter';
+import { addCalendarDays } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import DatePickerSheet from '../DatePickerSheet';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import MenuSheet from '../MenuSheet';
+import Row from '../Row';
+import SyncPill from '../sync/SyncPill';
+import Touchable from '../Touchable';
+import RoutePickerSheet, { ALL_ROUTES_NAME } from './RoutePickerSheet';
+import WeekStrip from './WeekStrip';
+
+const MIN_WIDTH_FOR_LARGE_TITLE = 375;
+
+/** The route, date and week of Route day. `routeDay` comes from useRouteDay. */
+export default function RouteDayHeader({ routeDay, onOpenPlan, onAddCustomer }) {
+  const { date, today, route, routes, routeId, dueCounts, selectDate, selectRoute } = routeDay;
+  const { formatDate } = useFormatter();
+  const { width } = useWindowDimensions();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const routeName = route?.name ?? ALL_ROUTES_NAME;
+  const dateText = joinDetails(
+    date === today && 'Today',
+    formatDate(date, 'weekday'),
+    date.slice(0, 4) !== today.slice(0, 4) && date.slice(0, 4),
+  );
+  const calendarActions = [
+    { title: 'Pick a date', icon: 'calendar-outline', onPress: () => setOpenSheet('date') },
+    {
+      title: 'Next week',
+      icon: 'chevron-forward',
+      onPress: () => selectDate(addCalendarDays(date, 7)),
+    },
+    {
+      title: 'Previous week',
+      icon: 'chevron-back',
+      onPress: () => selectDate(addCalendarDays(date, -7)),
+    },
+    {
+      title: 'Visit plan',
+      subtitle: 'Who is due in which week',
+      icon: 'grid-outline',
+      onPress: onOpenPlan,
+    },
+    {
+      title: 'Add a customer',
+      subtitle: 'An extra visit on this day',
+      icon: 'person-add-outline',
+      onPress: onAddCustomer,
+    },
+  ];
+
+  return (
+    <>
+      <Row gap="none">
+        <Touchable
+          label={`Route: ${routeName}`}
+          onPress={() => setOpenSheet('route')}
+          style={styles.routeButton}
+        >
+          <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+            {dateText}
+          </AppText>
+          <Row gap="xs">
+            <AppText
+              variant={width >= MIN_WIDTH_FOR_LARGE_TITLE ? 'title' : 'heading'}
+              numberOfLines={1}
+              style={styles.routeName}
+            >
+              {routeName}
+            </AppText>
+            <Icon name="chevron-down" size={18} color="primary" />
+          </Row>
+        </Touchable>
+        <IconButton
+          icon="calendar-outline"
+          label="Calendar"
+          onPress={() => setOpenSheet('calendar')}
+        />
+        <SyncPill />
+      </Row>
+      <WeekStrip date={date} today={today} dueCounts={dueCounts} onSelect={selectDate} />
+      {openSheet === 'route' && (
+        <RoutePickerSheet
+          routes={routes}
+          routeId={routeId}
+          onChange={selectRoute}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'calendar' && (
+        <MenuSheet
+          title="Calendar"
+          subtitle={dateText}
+          actions={calendarActions}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'date' && (
+        <DatePickerSheet
+          title="Route date"
+          value={date}
+          onChange={selectDate}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  routeButton: { flex: 1 },
+  routeName: { flexShrink: 1 },
+});

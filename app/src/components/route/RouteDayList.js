@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+
+import useLocalTime from '../../hooks/useLocalTime';
+import useScrollReset from '../../hooks/useScrollReset';
+import Button from '../Button';
+import List from '../List';
+import Row from '../Row';
+import SyncNotice from '../sync/SyncNotice';
+import MissedVisitsBanner from '../visits/MissedVisitsBanner';
+import DayProgressCard from './DayProgressCard';
+import EmptyDay from './EmptyDay';
+import StopCard from './StopCard';
+
+/** The stops of `day` that match the search, under the day's progress and notices. */
+export default function RouteDayList({
+  routeDay,
+  day,
+  matches,
+  searchText,
+  onOpenMenu,
+  onOpenPlan,
+  onAddCustomer,
+}) {
+  const navigation = useNavigation();
+  const localTime = useLocalTime();
+  const { today, routeId, sort } = routeDay;
+  const { date, customers, progress } = day;
+  const listRef = useScrollReset(JSON.stringify([date, routeId, sort, searchText]));
+  const header = (
+    <>
+      <SyncNotice />
+      {customers.length > 0 && (
+        <DayProgressCard
+          progress={progress}
+          isFuture={date > today}
+          onPlanRoute={() => navigation.navigate('RouteMap', { date, routeId })}
+        />
+      )}
+      {date === today && <MissedVisitsBanner routeId={routeId} />}
+    </>
+  );
+  const footer = (
+    <Row>
+      <Button
+        title="Add a customer"
+        icon="add"
+        variant="secondary"
+        size="small"
+        flex={4}
+        onPress={onAddCustomer}
+      />
+      <Button
+        title="Visit plan"
+        icon="grid-outline"
+        variant="secondary"
+        size="small"
+        flex={3}
+        onPress={onOpenPlan}
+      />
+    </Row>
+  );
+  return (
+    <List
+      ref={listRef}
+      isRefreshable
+      data={matches}
+      header={!searchText && header}
+      footer={!searchText && footer}
+      renderItem={({ item }) => (
+        <StopCard
+          customer={item}
+          date={date}
+          localTime={localTime}
+          searchText={searchText}
+          onOpenMenu={() => onOpenMenu(item)}
+        />
+      )}
+      empty={<EmptyDay day={day} routeDay={routeDay} />}
+    />
+  );
+}
