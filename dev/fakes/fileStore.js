@@ -1,3 +1,5 @@
+import { runMonitoredDownload } from '../../app/src/services/monitoredDownload';
+
 const directories = new Map();
 
 function getDirectory(directoryName) {
@@ -5,14 +7,19 @@ function getDirectory(directoryName) {
   return directories.get(directoryName);
 }
 
-async function readBlob(response, onProgress) {
+async function fetchBlob({ url, headers, signal, onProgress }) {
+  const response = await fetch(url, { headers, signal });
+  const { status } = response;
+  if (!response.ok)
+    throw Object.assign(new Error(`Download failed with status ${status}.`), { status });
+
   const totalBytes = Number(response.headers.get('Content-Length') ?? -1);
   const chunks = [];
   let bytesWritten = 0;
   for await (const chunk of response.body) {
     chunks.push(chunk);
     bytesWritten += chunk.length;
-    onProgress?.({ bytesWritten, totalBytes });
+    onProgress({ bytesWritten, totalBytes });
   }
   return new Blob(chunks, { type: response.headers.get('Content-Type') });
 }
@@ -23,14 +30,19 @@ export const fakeFileStore = {
     Array.from(getDirectory(directoryName), ([name, uri]) => ({ name, uri })),
 
   async downloadFile({ url, headers, directoryName, name, onProgress, signal }) {
-    const response = await fetch(url, { headers, signal });
-    if (!response.ok) throw new Error(`Download failed with status ${response.status}.`);
-    const uri = URL.createObjectURL(await readBlob(response, onProgress));
+    const blob = await runMonitoredDownload({
+      transfer: (options) => fetchBlob({ url, headers, ...options }),
+      getStatus: (error) => error.status,
+      signal,
+      onProgress,
+    });
+    const uri = URL.createObjectURL(blob);
     getDirectory(directoryName).set(name, uri);
     return uri;
   },
 
   async deleteFile({ directoryName, name }) {
+    URL.revokeObjectURL(getDirectory(directoryName).get(name));
     getDirectory(directoryName).delete(name);
   },
 };

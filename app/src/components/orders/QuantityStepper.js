@@ -1,0 +1,73 @@
+import Big from 'big.js';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { FontFamily, Radius, Size } from '../../constants/theme';
+import { evaluateLine } from '../../domain/orderValidation';
+import useColors from '../../hooks/useColors';
+import useFormatter from '../../hooks/useFormatter';
+import IconButton from '../IconButton';
+import { getFieldText } from './orderLabels';
+
+const MAX_TEXT_LENGTH = 20;
+const CHARACTER_WIDTH = 12;
+
+/** A line's quantity, stepped or typed. At 1 or less, the minus button removes the line. */
+export default function QuantityStepper({ line, lineActions, onFocus, onBlur, style }) {
+  const colors = useColors();
+  const text = getFieldText(line, 'qty', useFormatter());
+  const { id, productName } = line;
+  const borderColor = evaluateLine(line).errors.qty ? colors.danger : colors.border;
+  const width = Math.max(Size.touchTarget, text.length * CHARACTER_WIDTH);
+
+  return (
+    <View style={[styles.box, { backgroundColor: colors.surface, borderColor }, style]}>
+      {Big(line.qty).gt(1) ? (
+        <IconButton
+          icon="remove"
+          size={20}
+          label={`Less ${productName}`}
+          onPress={() => lineActions.stepQuantity(id, -1)}
+        />
+      ) : (
+        <IconButton
+          icon="trash-outline"
+          size={18}
+          label={`Remove ${productName}`}
+          onPress={() => lineActions.removeLine(line)}
+        />
+      )}
+      <TextInput
+        aria-label={`Quantity of ${productName}`}
+        value={text}
+        onChangeText={(typedText) => lineActions.typeField(id, 'qty', typedText)}
+        onFocus={onFocus}
+        onBlur={onBlur}
+        inputMode="decimal"
+        enterKeyHint="done"
+        selectTextOnFocus
+        maxLength={MAX_TEXT_LENGTH}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.input, { width, color: colors.text }]}
+      />
+      <IconButton
+        icon="add"
+        size={20}
+        label={`More ${productName}`}
+        onPress={() => lineActions.stepQuantity(id, 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', maxWidth: '100%', borderRadius: Radius.control, borderWidth: 1 },
+  input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    minHeight: Size.touchTarget,
+    padding: 0,
+    fontFamily: FontFamily.bold,
+    fontSize: 16,
+    textAlign: 'center',
+  },
+});

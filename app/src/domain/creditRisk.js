@@ -1,0 +1,30 @@
+import Big from 'big.js';
+import { roundDecimal } from '../utils/decimal';
+
+/**
+ * Compares open debt, plus the order when `includesOrder`, with `creditLimit` (null for no limit).
+ * `margin` is the distance to the limit on either side. The fractions are shares of the risk bar.
+ */
+export function calculateCreditRisk({
+  creditLimit,
+  openDebt,
+  orderTotal,
+  includesOrder,
+  uninvoicedTotal,
+}) {
+  const risk = Big(openDebt).plus(includesOrder ? orderTotal : 0);
+  if (creditLimit === null)
+    return { hasLimit: false, isOverLimit: false, isOverWithUninvoiced: false };
+
+  const barAmount = Math.max(risk.toNumber(), Number(creditLimit));
+  const toFraction = (amount) => (barAmount > 0 ? Math.max(Number(amount), 0) / barAmount : 0);
+  return {
+    hasLimit: true,
+    isOverLimit: risk.gt(creditLimit),
+    isOverWithUninvoiced: risk.plus(uninvoicedTotal).gt(creditLimit),
+    margin: roundDecimal(risk.minus(creditLimit).abs()),
+    debtFraction: toFraction(openDebt),
+    riskFraction: toFraction(risk),
+    limitFraction: toFraction(creditLimit),
+  };
+}

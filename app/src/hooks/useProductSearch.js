@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { searchProducts } from '../db/productQueries';
+import useLocalQuery from './useLocalQuery';
+
+export const PRODUCT_PAGE_SIZE = 60;
+
+/** Holds the text and filters of a product search, and its result. `listRef` refers to its List. */
+export default function useProductSearch({
+  customerId,
+  initialText = '',
+  initialFilters = {},
+  listRef,
+}) {
+  const [criteria, setCriteria] = useState({
+    text: initialText,
+    filters: initialFilters,
+    limit: PRODUCT_PAGE_SIZE,
+  });
+  const query = useLocalQuery(searchProducts, { ...criteria, customerId });
+
+  function changeCriteria(changes) {
+    setCriteria((current) => ({ ...current, ...changes, limit: PRODUCT_PAGE_SIZE }));
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return {
+    ...criteria,
+    query,
+    hasCustomer: Boolean(customerId),
+    hasCriteria: criteria.text.trim() !== '' || Object.values(criteria.filters).some(Boolean),
+    setText: (text) => changeCriteria({ text }),
+    updateFilters: (changes) => changeCriteria({ filters: { ...criteria.filters, ...changes } }),
+    clearFilters: () => changeCriteria({ filters: {} }),
+    clearCriteria: () => changeCriteria({ text: '', filters: {} }),
+    loadNextPage() {
+      if (query.isStale || query.data.matchCount <= criteria.limit) return;
+      setCriteria({ ...criteria, limit: criteria.limit * 2 });
+    },
+  };
+}
