@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { calculateLineTotals, sumLineTotals } from '../../app/src/domain/orderTotals';
+import { calculateLineTotals } from '../../app/src/domain/orderTotals';
 import { sumDecimals } from '../../app/src/utils/decimal';
 import { listUnpostedAllocations } from './records';
 
@@ -37,7 +37,10 @@ export function isWellFormed(kind, record) {
 function findOrderError(order) {
   if (order.lines.length === 0) return 'The order has no lines.';
   if (order.lines.some(({ qty }) => Big(qty).lte(0))) return 'Every quantity must be above zero.';
-  const { net, tax } = sumLineTotals(order.lines.map(calculateLineTotals));
+  const lineTotals = order.lines.map(calculateLineTotals);
+  const [net, tax] = ['net', 'tax'].map((field) =>
+    sumDecimals(lineTotals.map((line) => line[field])),
+  );
   if (!Big(net).eq(order.totalNet) || !Big(tax).eq(order.totalTax)) {
     return 'The total does not match the lines.';
   }

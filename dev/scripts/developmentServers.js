@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import concurrently from 'concurrently';
-
 import { EXPO_ENVIRONMENT } from '../stack/environment';
 import { LOOPBACK_HOST } from '../stack/httpServer';
 import { EXPO_CLI, ROOT_DIRECTORY } from '../stack/paths';
@@ -62,6 +60,8 @@ function formatSummary({ addresses, logins }) {
  * printed once `prepare` has finished and all `readyUrls` answer.
  */
 export async function runServers({ commands, prepare, readyUrls, addresses, logins }) {
+  // A static import would be compiled to require(), under which this ES module fails to load.
+  const { concurrently } = await import('concurrently');
   const run = concurrently(commands, {
     killOthersOn: ['success', 'failure'],
     killTimeout: KILL_TIMEOUT_MS,
