@@ -29,7 +29,7 @@ export function createApiClient({ baseUrl, token, timeout = REQUEST_TIMEOUT_MILL
   return {
     /**
      * @param {Schemas['LoginRequest']} credentials
-     * @returns {Promise<Schemas['LoginResponse']>}
+     * @returns {Promise<Schemas['Session']>}
      */
     login: (credentials) => requestJson({ method: 'post', url: '/auth/login', data: credentials }),
 
@@ -53,7 +53,7 @@ export function createApiClient({ baseUrl, token, timeout = REQUEST_TIMEOUT_MILL
      */
     download: (query, options) => requestJson({ url: '/sync/download', params: query, ...options }),
 
-    /** @returns {Promise<Schemas['LiveStock']>} */
+    /** @returns {Promise<Schemas['Stock']>} */
     fetchLiveStock: (productId) => requestJson({ url: `/stock/${encodeURIComponent(productId)}` }),
 
     /** Returns what an image or file loader needs to fetch `path` from the server. */
