@@ -5,7 +5,7 @@ import Row from './Row';
 import SyncPill from './sync/SyncPill';
 
 /** The title row of a tab. `children` are actions before the sync pill. */
-export default function TabHeader({ title, children }) {
+export default function TabHeader({ title, hasCompactPill, children }) {
   return (
     <Row>
       <AppText
@@ -18,7 +18,7 @@ export default function TabHeader({ title, children }) {
         {title}
       </AppText>
       {children}
-      <SyncPill />
+      <SyncPill isCompact={hasCompactPill} />
     </Row>
   );
 }

@@ -26,12 +26,13 @@ function listStates(status) {
   return states.length > 0 ? states : [createState('Synced', 'cloud-done-outline', 'success')];
 }
 
-/** The sync state in a tab's header. It opens the Sync screen. */
-export default function SyncPill() {
+/** The sync state in a tab's header. It opens the Sync screen. `isCompact` omits the words. */
+export default function SyncPill({ isCompact }) {
   const colors = useColors();
   const navigation = useNavigation();
   const states = listStates(useSyncStatus());
   const [{ text, icon, tone }] = states;
+  const visibleText = isCompact ? text.match(/^\d+/)?.[0] : text;
   return (
     <Touchable
       label={`Sync status: ${states.map((state) => state.text).join(', ')}`}
@@ -40,9 +41,11 @@ export default function SyncPill() {
     >
       <View style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] }]}>
         <Icon name={icon} size={17} color={tone} />
-        <AppText variant="label" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-          {text}
-        </AppText>
+        {visibleText && (
+          <AppText variant="label" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {visibleText}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     minHeight: 36,
     paddingHorizontal: Spacing.md,
