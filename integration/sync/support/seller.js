@@ -104,5 +104,20 @@ export function createSeller({ phone, random, product }) {
     }
   }
 
-  return { phone, saves, receiptHistory, createRecord, changeRecord, correctRejectedRecords };
+  async function hasUnsettledRecords() {
+    for (const { kind, record } of saves.values()) {
+      if ((await phone.getRecord(kind, record.id))?.status === 'Sent') return true;
+    }
+    return (await phone.database.getFirst('SELECT 1 FROM outbox')) !== null;
+  }
+
+  return {
+    phone,
+    hasUnsettledRecords,
+    saves,
+    receiptHistory,
+    createRecord,
+    changeRecord,
+    correctRejectedRecords,
+  };
 }
