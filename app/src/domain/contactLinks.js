@@ -1,4 +1,4 @@
-import { isPlaced } from './geography';
+import { hasCoordinates } from './coordinates';
 
 // Each builder returns null when the customer's value is missing or unreadable.
 
@@ -38,9 +38,9 @@ export function formatAddress({ postalAddress, town }) {
 
 /** `platform` is Platform.OS. A customer without coordinates is found by its address. */
 export function buildDirectionsUrl(customer, platform) {
-  const hasCoordinates = isPlaced(customer);
-  if (!hasCoordinates && !customer.postalAddress.trim()) return null;
-  const destination = hasCoordinates
+  const isPlaced = hasCoordinates(customer);
+  if (!isPlaced && !customer.postalAddress.trim()) return null;
+  const destination = isPlaced
     ? `${customer.lat},${customer.lng}`
     : encodeURIComponent(formatAddress(customer));
   return platform === 'ios'

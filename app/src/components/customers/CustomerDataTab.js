@@ -1,5 +1,5 @@
 import { formatAddress } from '../../domain/contactLinks';
-import { isPlaced } from '../../domain/geography';
+import { hasCoordinates } from '../../domain/coordinates';
 import { listNextVisitDates } from '../../domain/visitSchedule';
 import useFormatter from '../../hooks/useFormatter';
 import useSession from '../../hooks/useSession';
@@ -33,7 +33,7 @@ export default function CustomerDataTab({ customer, includesSummary }) {
         <DetailRow name="Address" value={formatAddress(customer)} />
         <DetailRow name="Phone" value={customer.phone} />
         <DetailRow name="E-mail" value={customer.email} />
-        {!isPlaced(customer) && <DetailRow name="Map" value="Not placed" />}
+        {!hasCoordinates(customer) && <DetailRow name="Map" value="Not placed" />}
       </Card>
       <Card title="Logistics">
         <DetailRow name="Open hours" value={customer.openHours} />
