@@ -1,0 +1,1 @@
+"""The parts of the Tryton connector. `docs/erp-tryton.md` describes the mapping."""
