@@ -35,6 +35,13 @@ export const LightColors = {
   inverse: '#111827',
   onInverse: '#FFFFFF',
   backdrop: 'rgba(17, 24, 39, 0.45)',
+  series1: '#2440B3',
+  series2: '#0E9BB8',
+  series3: '#D97706',
+  series4: '#9558DE',
+  series5: '#DB5C95',
+  series6: '#5E8AF0',
+  seriesMuted: '#8C94A3',
 };
 
 export const DarkColors = {
@@ -65,6 +72,13 @@ export const DarkColors = {
   inverse: '#F3F4F6',
   onInverse: '#111827',
   backdrop: 'rgba(0, 0, 0, 0.6)',
+  series1: '#A3B4FF',
+  series2: '#38C3DE',
+  series3: '#FBC94F',
+  series4: '#B07AF0',
+  series5: '#F28DBB',
+  series6: '#4F7BE8',
+  seriesMuted: '#6F788A',
 };
 
 export const Spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

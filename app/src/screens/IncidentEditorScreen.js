@@ -1,6 +1,50 @@
-import BackHeader from '../components/BackHeader';
-import Screen from '../components/Screen';
+import { useState } from 'react';
 
-export default function IncidentEditorScreen() {
-  return <Screen header={<BackHeader title="IncidentEditor" />} />;
+import BackHeader from '../components/BackHeader';
+import EmptyState from '../components/EmptyState';
+import IncidentForm from '../components/incidents/IncidentForm';
+import QueryContent from '../components/QueryContent';
+import Screen from '../components/Screen';
+import { getIncidentFormData } from '../db/incidentQueries';
+import useLocalQuery from '../hooks/useLocalQuery';
+
+/** Returns the `{ title, message }` that replaces the form, or null. */
+function findObstacle({ incident, orders }, incidentId) {
+  if (incidentId && !incident?.isEditable) {
+    return {
+      title: 'This incident cannot be changed',
+      message: 'It has been sent or discarded. Add a remark to tell the office more.',
+    };
+  }
+  if (orders.length > 0) return null;
+  return {
+    title: 'No sent orders',
+    message:
+      'An incident is recorded against a line of an order sent from the app. For any other delivery, add a remark.',
+  };
+}
+
+export default function IncidentEditorScreen({ navigation, route }) {
+  const { customerId, orderId, productId, incidentId } = route.params;
+  const query = useLocalQuery(getIncidentFormData, { customerId, orderId, incidentId });
+  // Once open, the form keeps its data, so that a sync cannot discard what was typed.
+  const [formData, setFormData] = useState(null);
+  if (!formData && query.data && !findObstacle(query.data, incidentId)) setFormData(query.data);
+
+  const title = incidentId ? 'Edit incident' : 'Record incident';
+  if (formData) return <IncidentForm title={title} productId={productId} {...formData} />;
+  return (
+    <Screen header={<BackHeader title={title} />}>
+      <QueryContent query={query}>
+        {(data) => (
+          <EmptyState
+            icon="cart-outline"
+            {...findObstacle(data, incidentId)}
+            actionLabel="Go back"
+            onAction={navigation.goBack}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

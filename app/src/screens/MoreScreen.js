@@ -11,6 +11,7 @@ import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import TabHeader from '../components/TabHeader';
 import Toggle from '../components/Toggle';
+import { MONEY_LINKS } from '../constants/moneyLinks';
 import { Spacing } from '../constants/theme';
 import useFormatter from '../hooks/useFormatter';
 import useServices from '../hooks/useServices';
@@ -19,22 +20,6 @@ import useSetting from '../hooks/useSetting';
 import useSyncStatus from '../hooks/useSyncStatus';
 import useToday from '../hooks/useToday';
 
-const MONEY_LINKS = [
-  {
-    screen: 'DaySummary',
-    icon: 'wallet',
-    tone: 'success',
-    title: 'Day summary',
-    subtitle: 'Money collected, by method',
-  },
-  {
-    screen: 'Outstanding',
-    icon: 'document-text',
-    tone: 'warning',
-    title: 'Outstanding',
-    subtitle: 'What each customer owes',
-  },
-];
 const CATALOGUE_LINK = {
   screen: 'Catalogue',
   icon: 'grid',

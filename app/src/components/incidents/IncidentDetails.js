@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Spacing } from '../../constants/theme';
+import useFormatter from '../../hooks/useFormatter';
+import { joinDetails } from '../../utils/text';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Card from '../Card';
+import DetailRow from '../DetailRow';
+import DividedList from '../DividedList';
+import Divider from '../Divider';
+import ListRow from '../ListRow';
+import ScrollContent from '../ScrollContent';
+import DifferenceStats from './DifferenceStats';
+import IncidentStatusBadge from './IncidentStatusBadge';
+import QuantityComparison from './QuantityComparison';
+
+export default function IncidentDetails({ incident }) {
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const { customerId, productId, order, date, note, status, rejectionReason, resolution } =
+    incident;
+
+  return (
+    <ScrollContent isRefreshable>
+      {status === 'Rejected' && !resolution && (
+        <Banner
+          tone="danger"
+          message={rejectionReason || 'The office did not accept this incident.'}
+        />
+      )}
+      <Card
+        title={incident.productName}
+        accessory={<IncidentStatusBadge incident={incident} />}
+        gap="md"
+      >
+        <QuantityComparison differences={incident} />
+        <DifferenceStats differences={incident} />
+        <AppText variant="caption" color="textSecondary">
+          Each difference is delivered minus sold, without tax.
+        </AppText>
+      </Card>
+      <Card title="Details">
+        <DetailRow name="Date" value={date && formatDate(date, 'medium')} />
+        <DetailRow name="Recorded by" value={incident.authorName ?? 'The office'} />
+        {!order && !incident.authorName && <DetailRow name="Order" value={incident.orderId} />}
+        {Boolean(note) && (
+          <>
+            <Divider />
+            <AppText selectable>{note}</AppText>
+          </>
+        )}
+      </Card>
+      <Card style={styles.links}>
+        <DividedList>
+          {order && (
+            <ListRow
+              icon="cart"
+              title="Order"
+              subtitle={joinDetails(order.erpNumber, formatDate(order.date, 'medium'))}
+              hasChevron
+              onPress={() => navigation.navigate('Order', { orderId: order.id })}
+            />
+          )}
+          <ListRow
+            icon="storefront"
+            title="Customer"
+            subtitle={incident.customerName}
+            hasChevron
+            onPress={() => navigation.navigate('Customer', { customerId, tab: 'incidents' })}
+          />
+          {productId && (
+            <ListRow
+              icon="stats-chart"
+              title="Statistics"
+              subtitle="What this customer buys of the item"
+              hasChevron
+              onPress={() => navigation.navigate('History', { customerId, productId })}
+            />
+          )}
+        </DividedList>
+      </Card>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { paddingVertical: Spacing.xs },
+});

@@ -1,0 +1,108 @@
+import { splitRange } from '../domain/reportPeriod';
+import { Scale } from '../utils/decimal';
+import { buildGroupConditionSql, sumBuckets } from './reportSql';
+
+const PRIMARY_KEY_INDEX = 'sqlite_autoindex_sale_history_1';
+const INDEX_BY_KEY_COLUMN = {
+  customerId: PRIMARY_KEY_INDEX,
+  productId: 'sale_history_by_product',
+  date: 'sale_history_by_date',
+};
+const KIND_LITERALS = { sale: "'sale'", storage: "'storage'", packaging: "'packaging'" };
+
+export const KEY_COLUMN_BY_DIMENSION = {
+  customer: 'customerId',
+  item: 'productId',
+  group: 'productId',
+  date: 'date',
+};
+
+export const FIGURE_SCALES = {
+  qty: Scale.quantity,
+  net: Scale.amount,
+  sale: Scale.amount,
+  statistical: Scale.amount,
+  promotion: Scale.amount,
+  discount: Scale.amount,
+};
+
+/**
+ * Returns an aggregate expression per figure, over the rows that `filterSql` admits. SQLite
+ * computes a repeated aggregate once. Tax is only ever invoiced on the net amount.
+ */
+export function buildFigureSums({ includesTax, filterSql }) {
+  const filterClause = filterSql ? `FILTER (WHERE ${filterSql})` : '';
+  const sumColumn = (column) => `coalesce(sum(${column}) ${filterClause}, 0)`;
+  const [qty, net, discount, promotion] = ['qty', 'net', 'discount', 'promoAmount'].map(sumColumn);
+  const sale = includesTax ? `${net} + ${sumColumn('tax')}` : net;
+  const statistical = `${sale} + ${discount} + ${promotion}`;
+  return { qty, net, sale, statistical, promotion, discount };
+}
+
+/** Without table statistics the planner prefers a date range to the index that avoids a sort. */
+function chooseIndex({ customerId, sellerCode, productId, groupId, kind }, keyColumn) {
+  if (customerId) return PRIMARY_KEY_INDEX;
+  if (productId) return INDEX_BY_KEY_COLUMN.productId;
+  if (sellerCode) return PRIMARY_KEY_INDEX;
+  if (groupId !== undefined || kind !== 'sale') return INDEX_BY_KEY_COLUMN.productId;
+  return INDEX_BY_KEY_COLUMN[keyColumn];
+}
+
+/** Returns the FROM and WHERE clauses of the rows in `filter`, to be grouped by `keyColumn`. */
+function buildSourceSql(filter, keyColumn) {
+  const { customerId, sellerCode, productId, groupId, kind, previousRange } = filter;
+  const conditions = [
+    previousRange
+      ? 'date BETWEEN $previousFrom AND $to AND (date >= $from OR date <= $previousTo)'
+      : 'date BETWEEN $from AND $to',
+    // A literal, because a partial index is chosen before parameters are bound.
+    `kind = ${KIND_LITERALS[kind]}`,
+    customerId && 'customerId = $customerId',
+    sellerCode && 'customerId IN (SELECT id FROM customers WHERE sellerCode = $sellerCode)',
+    productId && 'productId = $productId',
+    groupId !== undefined && buildGroupConditionSql(groupId),
+  ];
+  return `FROM sale_history INDEXED BY ${chooseIndex(filter, keyColumn)}
+    WHERE ${conditions.filter(Boolean).join(' AND ')}`;
+}
+
+/**
+ * Returns a query with one row per `id` of `dimension` and a column per expression in `sums`.
+ * `filter` is `{ kind, range, previousRange?, customerId?, sellerCode?, productId?, groupId? }`.
+ */
+export function buildHistoryTotalsSql({ filter, dimension, sums }) {
+  const keyColumn = KEY_COLUMN_BY_DIMENSION[dimension];
+  const columnsSql = Object.entries(sums).map(([name, sql]) => `${sql} AS ${name}`);
+  return `SELECT ${keyColumn} AS id, ${columnsSql.join(', ')}
+    ${buildSourceSql(filter, keyColumn)} GROUP BY ${keyColumn}`;
+}
+
+export function bindHistoryFilter({ range, previousRange, ...scope }) {
+  return {
+    $from: range.from,
+    $to: range.to,
+    $previousFrom: previousRange?.from ?? null,
+    $previousTo: previousRange?.to ?? null,
+    $customerId: scope.customerId ?? null,
+    $sellerCode: scope.sellerCode ?? null,
+    $productId: scope.productId ?? null,
+    $groupId: scope.groupId ?? null,
+  };
+}
+
+/** Returns `[{ from, to, amount, previous? }]`; `previous` is the bucket of `previousRange`. */
+export async function getHistoryTrend(database, { filter, measure, includesTax }) {
+  const { range, previousRange } = filter;
+  const currentBuckets = splitRange(range);
+  const previousBuckets = previousRange ? splitRange(previousRange, range) : [];
+  const sums = { amount: buildFigureSums({ includesTax })[measure] };
+  const totalsSql = buildHistoryTotalsSql({ filter, dimension: 'date', sums });
+  const buckets = await sumBuckets(database, {
+    dailySql: `SELECT id AS date, amount FROM (${totalsSql})`,
+    parameters: bindHistoryFilter(filter),
+    buckets: [...currentBuckets, ...previousBuckets],
+  });
+  return buckets
+    .slice(0, currentBuckets.length)
+    .map((bucket, index) => ({ ...bucket, previous: buckets[currentBuckets.length + index] }));
+}

@@ -1,0 +1,11 @@
+import useFormatter from './useFormatter';
+
+/** Returns `formatRange({ from, to })`, which names a year once: "12 Jul – 11 Oct 2026". */
+export default function useRangeFormatter() {
+  const { formatDate } = useFormatter();
+  return ({ from, to }) => {
+    if (from === to) return formatDate(from, 'medium');
+    const fromStyle = from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'medium';
+    return `${formatDate(from, fromStyle)} – ${formatDate(to, 'medium')}`;
+  };
+}
