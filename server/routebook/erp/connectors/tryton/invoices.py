@@ -123,7 +123,7 @@ class InvoiceReader:
         if template and line["unit"]:
             unit_size = self._units.convert(1, line["unit"], template["default_uom"])
         quantity = convert_float(line["quantity"])
-        row = key | {
+        row: Record = key | {
             "productId": str(line["product."]["id"]) if template else None,
             "qty": quantity * unit_size,
             "net": line["amount"],
@@ -142,7 +142,9 @@ class InvoiceReader:
         if invoice["state"] == "cancelled":
             self._add_deletion(page, "saleHistory", key)
         elif invoice["invoice_date"] >= self._exchange.history_from:
-            discount, promotion = split_reduction(sale_lines.get(line["id"]), quantity, row["net"])
+            discount, promotion = split_reduction(
+                sale_lines.get(line["id"]), quantity, line["amount"]
+            )
             is_packaging = self._packaging_category_id in template["categories"]
             page.tables["saleHistory"].append(
                 row
