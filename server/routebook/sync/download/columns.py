@@ -1,13 +1,16 @@
 """Reads a serializer's fields as SQL columns, already in wire form, without model instances."""
 
 from functools import cache
+from itertools import repeat
 from typing import Any
 
 from django.db import models
-from django.db.models import F, Func, Value
+from django.db.models import F, Func, QuerySet, Value
 from django.db.models.functions import Cast
 
 from routebook.core.serializers import RowSerializer, to_camel_case
+
+WireRow = dict[str, Any]
 
 INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
@@ -37,3 +40,9 @@ def _build_column(field: models.Field[Any, Any]) -> Any:
             output_field=models.TextField(),
         )
     return field.attname
+
+
+def read_wire_rows(queryset: QuerySet[Any], columns: dict[str, Any]) -> list[WireRow]:
+    value_tuples = queryset.values_list(*columns.values())
+    # The same as dict(zip(names, values)) for each tuple, with no Python frame per row.
+    return list(map(dict, map(zip, repeat(tuple(columns)), value_tuples)))

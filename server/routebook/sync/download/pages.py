@@ -12,11 +12,12 @@ from routebook.accounts.selectors import get_company, get_seller_scope
 from routebook.catalogue.selectors import get_catalogue_version
 from routebook.core.database import read_snapshot
 from routebook.revisions.selectors import get_latest_revision, is_history_intact
+from routebook.sync.download.columns import WireRow
 from routebook.sync.download.cursor import Cursor, decode_cursor, encode_cursor
-from routebook.sync.download.reader import read_table_slice, select_rows
+from routebook.sync.download.reader import count_rows, read_table_slice
 from routebook.sync.download.scope import DownloadScope, load_scope
 from routebook.sync.download.serializers import DownloadHeaderSerializer
-from routebook.sync.download.tables import TABLES, WireRow
+from routebook.sync.download.tables import TABLES
 
 RowsByTable = dict[str, list[WireRow]]
 
@@ -109,12 +110,11 @@ def _start_download(
     visible_ids_hash = scope.hash_visible_ids()
     if scope.is_full or visible_ids_hash != cursor.visible_ids_hash:
         header["visible_ids"] = scope.get_visible_ids()
-    row_counts = {name: select_rows(table, scope).count() for name, table in TABLES.items()}
-    header["row_counts"] = {name: count for name, count in row_counts.items() if count}
+    header["row_counts"] = row_counts = count_rows(scope)
     cursor = replace(
         cursor,
         visible_ids_hash=visible_ids_hash,
-        pending_tables=list(header["row_counts"]),
+        pending_tables=list(row_counts),
         total_row_count=sum(row_counts.values()),
     )
     return cursor, scope, DownloadHeaderSerializer(header).data

@@ -1,18 +1,23 @@
-"""Reads one table's part of a page, in key order."""
+"""Counts a download's rows, and reads one table's part of a page in key order."""
 
-from collections import Counter, defaultdict
 from dataclasses import dataclass
 from typing import Any
 
-from django.db.models import BooleanField, Count, ExpressionWrapper, Q, QuerySet, Value
+from django.db import connection
+from django.db.models import BooleanField, ExpressionWrapper, Q, QuerySet
 
 from routebook.core.serializers import to_camel_case
-from routebook.sync.download.columns import get_wire_columns
+from routebook.sync.download.children import add_children, select_fitting_parents
+from routebook.sync.download.columns import WireRow, get_wire_columns, read_wire_rows
 from routebook.sync.download.scope import DownloadScope
-from routebook.sync.download.tables import SyncedTable, WireRow
+from routebook.sync.download.tables import TABLES, SyncedTable
 
-# An estimate that keeps a page from reading many more parents than will fit with their children.
-TYPICAL_CHILD_COUNT = 5
+# Keeps a page from reading many more parents than will fit with their children.
+TYPICAL_ROWS_PER_PARENT = 5
+
+# Columns that are read with a row and removed before it is sent.
+ROW_ID = "rowId"
+IS_DELETION = "isDeletion"
 
 
 @dataclass(frozen=True)
@@ -21,8 +26,8 @@ class TableSlice:
     deletions: list[WireRow]
     # Counts order lines, payments and allocations too.
     used_row_count: int
-    # The key to continue after, or None when the table is complete.
-    last_row_key: list[str] | None
+    # The key to continue after. Empty when the table is complete.
+    last_row_key: list[str]
 
 
 def select_rows(table: SyncedTable, scope: DownloadScope) -> QuerySet[Any]:
@@ -32,95 +37,73 @@ def select_rows(table: SyncedTable, scope: DownloadScope) -> QuerySet[Any]:
     return table.model._default_manager.filter(condition)
 
 
+def count_rows(scope: DownloadScope) -> dict[str, int]:
+    """Return the row count of each table that has rows to send."""
+    has_new_parents = scope.customers.new_ids or scope.price_lists.new_ids
+    names = TABLES if has_new_parents else _find_changed_tables(scope.since_version)
+    row_counts = {name: select_rows(TABLES[name], scope).count() for name in names}
+    return {name: row_count for name, row_count in row_counts.items() if row_count}
+
+
 def read_table_slice(
     table: SyncedTable, scope: DownloadScope, *, after_key: list[str], max_row_count: int
 ) -> TableSlice:
-    """Read up to max_row_count rows. The first row is always read whole, so paging advances."""
-    columns = get_wire_columns(table.serializer_class)
-    key_names = [to_camel_case(name) for name in table.key_fields]
+    limit = max_row_count // TYPICAL_ROWS_PER_PARENT + 1 if table.child_relations else max_row_count
+    columns = _get_columns(table, scope)
     queryset = select_rows(table, scope).filter(_match_after_key(table.key_fields, after_key))
-    limit = max_row_count // TYPICAL_CHILD_COUNT + 1 if table.child_relations else max_row_count
-    # Each tuple ends with two columns that the wire row omits.
-    extra_columns = ["pk", _build_deletion_flag(table, scope)]
-    values = list(
-        queryset.order_by(*table.key_fields).values_list(*columns.values(), *extra_columns)[
-            : limit + 1
-        ]
-    )
+    # The row past the limit shows whether the table continues.
+    fetched_rows = read_wire_rows(queryset.order_by(*table.key_fields)[: limit + 1], columns)
+    rows = fetched_rows[:limit]
+    used_row_count = len(rows)
 
-    fetched_row_count = len(values)
-    values = values[:limit]
-    used_row_count = len(values)
     if table.child_relations:
-        parent_count, used_row_count = _fit_parents(
-            table, [row[-2] for row in values], max_row_count
-        )
-        values = values[:parent_count]
+        parents_by_id = {row.pop(ROW_ID): row for row in rows}
+        row_counts = select_fitting_parents(table, list(parents_by_id), max_row_count)
+        add_children(table, {row_id: parents_by_id[row_id] for row_id in row_counts})
+        rows, used_row_count = rows[: len(row_counts)], sum(row_counts.values())
 
-    names = list(columns)
-    rows = [dict(zip(names, row, strict=False)) for row in values]
-    last_row_key = [rows[-1][name] for name in key_names] if fetched_row_count > len(rows) else None
-    for relation in table.child_relations:
-        _add_children(
-            table, relation, {row[-2]: parent for row, parent in zip(values, rows, strict=True)}
-        )
-    deletions = [
-        {name: row[name] for name in key_names}
-        for row, value in zip(rows, values, strict=True)
-        if value[-1]
-    ]
-    if deletions:
-        rows = [row for row, value in zip(rows, values, strict=True) if not value[-1]]
+    last_row_key = list(_get_key(table, rows[-1]).values()) if len(rows) < len(fetched_rows) else []
+    deletions = []
+    if IS_DELETION in columns:
+        deletions = [_get_key(table, row) for row in rows if row[IS_DELETION]]
+        rows = [row for row in rows if not row.pop(IS_DELETION)]
     if table.add_derived_fields:
         table.add_derived_fields(rows)
     return TableSlice(rows, deletions, used_row_count, last_row_key)
 
 
+def _find_changed_tables(since_version: int) -> list[str]:
+    """Read the end of every version index in one query, which spares most tables their count."""
+    subqueries = [
+        f"(SELECT max(version) FROM {table.model._meta.db_table})"  # noqa: S608
+        for table in TABLES.values()
+    ]
+    with connection.cursor() as cursor:
+        cursor.execute(f"SELECT {', '.join(subqueries)}")
+        latest_versions = zip(TABLES, cursor.fetchone(), strict=True)
+    return [name for name, version in latest_versions if (version or 0) > since_version]
+
+
+def _get_columns(table: SyncedTable, scope: DownloadScope) -> dict[str, Any]:
+    columns = dict(get_wire_columns(table.serializer_class))
+    if table.child_relations:
+        columns[ROW_ID] = "pk"
+    if table.match_deletions and not scope.is_full:
+        columns[IS_DELETION] = ExpressionWrapper(table.match_deletions(scope), BooleanField())
+    return columns
+
+
+def _get_key(table: SyncedTable, row: WireRow) -> WireRow:
+    return {name: row[name] for name in map(to_camel_case, table.key_fields)}
+
+
 def _match_after_key(key_fields: tuple[str, ...], key: list[str]) -> Q:
     if not key:
         return Q()
+    is_first_greater = Q((f"{key_fields[0]}__gt", key[0]))
     if len(key) == 1:
-        return Q((f"{key_fields[0]}__gt", key[0]))
+        return is_first_greater
     # The leading >= gives PostgreSQL a start position in the key's index.
     return Q((f"{key_fields[0]}__gte", key[0])) & (
-        Q((f"{key_fields[0]}__gt", key[0])) | Q((f"{key_fields[1]}__gt", key[1]))
+        is_first_greater | Q((f"{key_fields[1]}__gt", key[1]))
     )
-
-
-def _build_deletion_flag(table: SyncedTable, scope: DownloadScope) -> Any:
-    if table.match_deletions is None:
-        return Value(False)
-    return ExpressionWrapper(table.match_deletions(scope), output_field=BooleanField())
-
-
-def _select_children(
-    table: SyncedTable, relation: str, parent_ids: Any
-) -> tuple[QuerySet[Any], str]:
-    foreign_key = getattr(table.model, relation).field
-    children = foreign_key.model.objects.filter(Q((f"{foreign_key.attname}__in", parent_ids)))
-    return children, foreign_key.attname
-
-
-def _fit_parents(table: SyncedTable, parent_ids: list[int], max_row_count: int) -> tuple[int, int]:
-    """Return how many leading parents fit in max_row_count with their children, and their size."""
-    child_counts: Counter[int] = Counter()
-    for relation in table.child_relations:
-        children, parent_field = _select_children(table, relation, parent_ids)
-        child_counts.update(dict(children.values_list(parent_field).annotate(Count("pk"))))
-    row_count = 0
-    for index, parent_id in enumerate(parent_ids):
-        size = 1 + child_counts[parent_id]
-        if index > 0 and row_count + size > max_row_count:
-            return index, max_row_count
-        row_count += size
-    return len(parent_ids), row_count
-
-
-def _add_children(table: SyncedTable, relation: str, parents: dict[int, WireRow]) -> None:
-    columns = get_wire_columns(type(table.serializer_class._declared_fields[relation].child))
-    children, parent_field = _select_children(table, relation, list(parents))
-    rows_by_parent = defaultdict(list)
-    for row in children.values_list(*columns.values(), parent_field):
-        rows_by_parent[row[-1]].append(dict(zip(columns, row, strict=False)))
-    for parent_id, parent in parents.items():
-        parent[relation] = rows_by_parent[parent_id]

@@ -1,8 +1,7 @@
 """The synced tables, in download order. Each table's fields are those of its serializer."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
-from typing import Any
+from dataclasses import dataclass, field
 
 from django.db.models import Model, Q
 
@@ -24,14 +23,20 @@ from routebook.customers.serializers import (
 )
 from routebook.receivables.selectors import get_unposted_allocations
 from routebook.receivables.serializers import (
+    AllocationSerializer,
     DebtSerializer,
     InvoiceLineSerializer,
+    PaymentSerializer,
     ReceiptSerializer,
 )
-from routebook.sales.serializers import IncidentSerializer, OrderSerializer, SaleHistorySerializer
+from routebook.sales.serializers import (
+    IncidentSerializer,
+    OrderLineSerializer,
+    OrderSerializer,
+    SaleHistorySerializer,
+)
+from routebook.sync.download.columns import WireRow
 from routebook.sync.download.scope import DownloadScope as Scope
-
-WireRow = dict[str, Any]
 
 ID_KEY = ("id",)
 
@@ -65,7 +70,7 @@ class SyncedTable:
     # The rows that download as deletions. None where a deleted row downloads whole.
     match_deletions: Callable[[Scope], Q] | None = match_deleted
     # Reverse relations that download inside their parent row.
-    child_relations: tuple[str, ...] = ()
+    child_relations: dict[str, type[RowSerializer]] = field(default_factory=dict)
     add_derived_fields: Callable[[list[WireRow]], None] | None = None
 
     @property
@@ -91,14 +96,14 @@ TABLES = {
             OrderSerializer,
             Scope.match_authored_rows,
             match_deletions=None,
-            child_relations=("lines",),
+            child_relations={"lines": OrderLineSerializer},
         ),
         SyncedTable(
             "receipts",
             ReceiptSerializer,
             Scope.match_authored_rows,
             match_deletions=None,
-            child_relations=("payments", "allocations"),
+            child_relations={"payments": PaymentSerializer, "allocations": AllocationSerializer},
         ),
         SyncedTable(
             "remarks", RemarkSerializer, Scope.match_customer_or_authored_rows, match_deletions=None
