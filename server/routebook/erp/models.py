@@ -134,7 +134,7 @@ class OutboxEntry(models.Model):
 
     class Meta:
         verbose_name = "outbox document"
-        verbose_name_plural = "outbox"
+        verbose_name_plural = "outbox documents"
         ordering = ("-id",)
         constraints = (
             models.UniqueConstraint(

@@ -7,6 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from celery import current_app
+from django.conf import settings
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
@@ -58,8 +59,11 @@ def _publish_delivery_task() -> None:
 
 def publish_task(task_name: str) -> bool:
     """Return False when the broker is down. The schedule runs the same task later."""
+    # Even with retry=False, kombu retries the connection for seconds while an upload waits.
+    options = {"max_retries": 0, "socket_timeout": settings.REDIS_TIMEOUT_SECONDS}
     try:
-        current_app.send_task(task_name, retry=False)
+        with current_app.connection_for_write(transport_options=options) as connection:
+            current_app.send_task(task_name, connection=connection, retry=False)
     except OperationalError:
         logger.warning("The broker is unreachable; %s waits for its scheduled run.", task_name)
         return False

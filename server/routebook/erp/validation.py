@@ -2,9 +2,10 @@
 
 from collections.abc import Iterator, Mapping, Sequence
 from functools import cache
+from itertools import repeat
 from typing import Any, TypeVar
 
-from pydantic import ValidationError, create_model
+from pydantic import TypeAdapter, ValidationError, create_model
 from pydantic.alias_generators import to_camel
 
 from routebook.erp.protocol import ChangePage, Row, RowError, SourceLocation
@@ -13,6 +14,8 @@ from routebook.erp.schemas import TABLE_SCHEMAS, CompanyRow, DocumentResult, Fee
 RowType = TypeVar("RowType", bound=FeedRow)
 
 MAX_QUOTED_VALUE_LENGTH = 60
+# dict comes first because the check against an abstract class is slow.
+ROW_TYPES = (dict, Mapping)
 RECORD_SCHEMAS: dict[str, type[FeedRow]] = {"results": DocumentResult, "company": CompanyRow}
 
 
@@ -27,13 +30,13 @@ def validate_rows(
     locations: Sequence[SourceLocation] | None = None,
 ) -> Iterator[RowType | RowError]:
     """Yield, for each of `rows` in order, its parsed value or its first error."""
-    for index, row in enumerate(rows):
-        location = locations[index] if locations else None
-        if not isinstance(row, dict | Mapping):
+    validate = TypeAdapter(schema).validator.validate_python
+    for row, location in zip(rows, locations or repeat(None), strict=bool(locations)):
+        if not isinstance(row, ROW_TYPES):
             yield RowError(table, "The row must be an object.", location=location)
             continue
         try:
-            yield schema.model_validate(remove_absent_fields(row))
+            yield validate(remove_absent_fields(row))
         except ValidationError as error:
             field_name, message = describe_validation_error(error)
             yield RowError(table, message, field_name, row, location)

@@ -1,8 +1,8 @@
-import socket
-
 import pytest
 
+from tests.erp.documents import submit_order
 from tests.erp.http_erp import TOKEN, HttpErp, serve_erp
+from tests.factories import ProductFactory
 
 
 @pytest.fixture
@@ -16,8 +16,6 @@ def erp(settings):
 
 
 @pytest.fixture
-def closed_port():
-    """A loopback port that this test has bound and that refuses connections."""
-    with socket.socket() as reserved:
-        reserved.bind(("127.0.0.1", 0))
-        yield reserved.getsockname()[1]
+def order(customer):
+    ProductFactory(id="P1")
+    return submit_order()

@@ -58,7 +58,8 @@ class ErpDriver(Protocol):
     def count_bookings(self, kind: str, document_id: str) -> int:
         """Return how many times the ERP has booked this order or receipt."""
 
-    def set_photo(self, product_id: str, content: bytes) -> None: ...
+    def set_photo(self, product_id: str, content: bytes) -> tuple[str, bytes] | None:
+        """Return the content type and the bytes that the ERP holds, if it converts the image."""
 
     def set_catalogue(self, content: bytes) -> None: ...
 
@@ -200,13 +201,11 @@ class ConnectorSuite:
         assert "without giving a reason" not in order.rejection_reason
         assert driver.count_bookings("order", order.id) == 0
 
-    def test_accepts_a_rejected_order_that_is_sent_again(
-        self, driver, customer_id, product_id, order
-    ):
+    def test_accepts_a_rejected_order_that_is_sent_again(self, driver, customer_id, order):
         driver.set_orders_refused(customer_id, True)
         exchange_documents(driver)
         driver.set_orders_refused(customer_id, False)
-        documents.resubmit_order(order, product_id)
+        documents.resubmit_record(order)
 
         exchange_documents(driver, order)
 
@@ -277,13 +276,13 @@ class ConnectorSuite:
             assert connector.fetch_photo(unknown_id) is None
 
     def test_copies_a_photo(self, driver, product_id):
-        driver.set_photo(product_id, PNG_IMAGE)
+        expected = driver.set_photo(product_id, PNG_IMAGE) or ("image/png", PNG_IMAGE)
 
         copy_files()
 
         photo = ProductPhoto.objects.get(product_id=product_id)
         with photo.file.open() as file:
-            assert (photo.content_type, file.read()) == ("image/png", PNG_IMAGE)
+            assert (photo.content_type, file.read()) == expected
 
     def test_copies_the_catalogue(self, driver, product_id):
         driver.set_catalogue(PDF_FILE)

@@ -45,3 +45,24 @@ def build_result(record, status="Accepted", **fields):
         "syncVersion": record.sync_version,
         "status": status,
     } | fields
+
+
+RECEIPT_ID = "0b0e5c1e-7d1f-4c59-9f0a-3c2f7a1b9d10"
+NAMED_ROW = {"id": "1", "name": "Tea"}
+EVERY_TABLE = {
+    "sellers": [{"code": "S1", "name": "Marta"}],
+    "routes": [build_route()],
+    "families": [NAMED_ROW],
+    "productGroups": [NAMED_ROW],
+    "priceLists": [NAMED_ROW],
+    "products": [build_product(price="1.00005", stock=4, stockAt="2027-01-11T08:00:00+01:00")],
+    "rates": [{"priceListId": "1", "productId": "P1", "price": "9"}],
+    "customers": [build_customer(routeId="R1", lat=43.123456789, lng=-8.1, priceListId="1")],
+    "debts": [build_debt(postedReceiptIds=[RECEIPT_ID])],
+    "invoiceLines": [{"customerId": "C1", "invoiceNo": "F-D1", "qty": 1, "price": 0.1 + 0.2}],
+    "warnings": [
+        {"customerId": "C1", "id": "W1", "text": "Late", "createdAt": "2027-01-01T00:00Z"}
+    ],
+    "saleHistory": [build_sale(), build_sale()],
+    "incidents": [build_incident()],
+}

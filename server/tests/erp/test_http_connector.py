@@ -6,6 +6,7 @@ from routebook.erp.errors import ErpResponseError, ErpUnavailableError
 from routebook.erp.protocol import Document
 from routebook.erp.registry import open_connector
 from tests.erp.connector_suite import ConnectorSuite
+from tests.support.network import find_closed_port
 
 
 class TestHttpConnector(ConnectorSuite):
@@ -85,8 +86,8 @@ def test_treats_a_refused_token_as_an_outage_without_quoting_it(erp, settings):
     assert str(failure.value) == "GET /stock/P1: the ERP answered 401 Unauthorized."
 
 
-def test_treats_a_refused_connection_as_an_outage(erp, settings, closed_port):
-    settings.ERP_URL = f"http://127.0.0.1:{closed_port}"
+def test_treats_a_refused_connection_as_an_outage(erp, settings):
+    settings.ERP_URL = f"http://127.0.0.1:{find_closed_port()}"
 
     with open_connector() as connector, pytest.raises(ErpUnavailableError, match="cannot connect"):
         connector.fetch_catalogue()

@@ -37,7 +37,7 @@ def align_right(text: str) -> str:
 def format_number(value: Decimal | int | None, *, min_places: int = 0) -> str:
     """Group thousands, and drop the trailing zeros beyond `min_places`."""
     if value is None:
-        return ""
+        return align_right("\N{EN DASH}")
     whole, _, fraction = f"{Decimal(value):,f}".partition(".")
     return align_right(f"{whole}.{fraction.rstrip('0').ljust(min_places, '0')}".rstrip("."))
 

@@ -157,7 +157,7 @@ class HeldSnapshotPage(ReadOnlyPage):
     actions = ("approve",)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
-        return super().get_queryset(request).annotate(row_count=Count("rows"))
+        return HeldSnapshot.objects.annotate(row_count=Count("rows")).order_by("held_at")
 
     def get_row_title(self, row: HeldSnapshot) -> str:
         return f"{self.table_label(row)} missing from the ERP's export"

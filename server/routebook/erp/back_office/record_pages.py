@@ -17,13 +17,15 @@ from routebook.receivables.models import Receipt, ReceiptAllocation, ReceiptPaym
 from routebook.sales.models import Incident, Order, OrderLine
 
 LEADING_COLUMNS = ("customer_name", "date", "seller_code", "status_badge")
+RECORD_FILTERS: tuple[Any, ...] = ("status", "date", "seller_code")
+RECORD_SEARCH_FIELDS: tuple[str, ...] = ("=id", "customer_name", "customer_code")
 
 
 class UploadedRecordPage(SyncedPage):
     empty_message = "No seller has uploaded any yet."
     status_badge = staticmethod(build_badge_column("status", "Status"))
-    list_filter: tuple[Any, ...] = ("status", "date", "seller_code")
-    search_fields: tuple[str, ...] = ("=id", "customer_name", "customer_code")
+    list_filter = RECORD_FILTERS
+    search_fields = RECORD_SEARCH_FIELDS
     ordering = ("-row_id",)
 
     def get_row_title(self, row: UploadedRecord) -> str:
@@ -63,7 +65,7 @@ class OrderPage(UploadedRecordPage):
         build_amount_column("total_net", "Net"),
         build_amount_column("total_tax", "Tax"),
     )
-    search_fields = (*UploadedRecordPage.search_fields, "erp_number")
+    search_fields = (*RECORD_SEARCH_FIELDS, "erp_number")
     inlines = (OrderLineInline,)
 
 
@@ -85,15 +87,15 @@ class UnpostedFilter(OverdueFilter):
 @admin.register(Receipt)
 class ReceiptPage(UploadedRecordPage):
     list_display = (*LEADING_COLUMNS, "resolution", "erp_number", build_amount_column("total"))
-    list_filter = (UnpostedFilter, *UploadedRecordPage.list_filter)
-    search_fields = (*UploadedRecordPage.search_fields, "erp_number")
+    list_filter = (UnpostedFilter, *RECORD_FILTERS)
+    search_fields = (*RECORD_SEARCH_FIELDS, "erp_number")
     inlines = (PaymentInline, AllocationInline)
 
 
 @admin.register(Remark)
 class RemarkPage(UploadedRecordPage):
     list_display = (*LEADING_COLUMNS, "text")
-    search_fields = (*UploadedRecordPage.search_fields, "text")
+    search_fields = (*RECORD_SEARCH_FIELDS, "text")
 
 
 @admin.register(Incident)
@@ -106,7 +108,7 @@ class IncidentPage(UploadedRecordPage):
         build_number_column("delivered_qty", "Delivered"),
         "is_open",
     )
-    list_filter = ("is_open", *UploadedRecordPage.list_filter)
+    list_filter = ("is_open", *RECORD_FILTERS)
 
 
 @admin.register(Visit)

@@ -12,17 +12,19 @@ from routebook.erp.back_office.formatting import build_amount_column, build_numb
 from routebook.receivables.models import Debt, InvoiceLine
 from routebook.sales.models import SaleHistory
 
+CUSTOMER_SEARCH_FIELDS: tuple[str, ...] = ("customer__name", "customer__code")
+
 
 @admin.register(Family, PriceList, ProductGroup)
 class NamedPage(SyncedPage):
-    list_display: tuple[str, ...] = ("name", "id")
+    list_display = ["name", "id"]
     search_fields = ("name", "id")
     ordering = ("name",)
 
 
 @admin.register(Route)
 class RoutePage(NamedPage):
-    list_display = ("name", "id", "seller_code")
+    list_display = ["name", "id", "seller_code"]
 
 
 @admin.register(Seller)
@@ -82,8 +84,8 @@ class RatePage(SyncedPage):
 
 class CustomerRowPage(SyncedPage):
     list_select_related = ("customer",)
-    search_fields: tuple[str, ...] = ("customer__name", "customer__code")
-    ordering: tuple[str, ...] = ("-row_id",)
+    search_fields = CUSTOMER_SEARCH_FIELDS
+    ordering = ("-row_id",)
 
     def get_row_title(self, row: CustomerRow) -> str:
         return f"{str(self.opts.verbose_name).capitalize()} of {row.customer.name}"
@@ -100,7 +102,7 @@ class DebtPage(CustomerRowPage):
         build_amount_column("amount"),
         build_amount_column("paid"),
     )
-    search_fields = ("invoice_no", *CustomerRowPage.search_fields)
+    search_fields = ("invoice_no", *CUSTOMER_SEARCH_FIELDS)
     ordering = ("due_date",)
 
 
@@ -114,7 +116,7 @@ class InvoiceLinePage(CustomerRowPage):
         build_amount_column("price"),
         build_amount_column("tax"),
     )
-    search_fields = ("invoice_no", *CustomerRowPage.search_fields)
+    search_fields = ("invoice_no", *CUSTOMER_SEARCH_FIELDS)
 
 
 @admin.register(SaleHistory)

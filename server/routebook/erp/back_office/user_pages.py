@@ -84,8 +84,7 @@ class UserPage(BackOfficePage):
     actions = ("send_password_link",)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
-        users = super().get_queryset(request)
-        return users.annotate(last_used_at=Max("device_tokens__last_used_at"))
+        return User.objects.annotate(last_used_at=Max("device_tokens__last_used_at"))
 
     def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> tuple[str, ...]:
         # Administrators cannot lock themselves out, so one always remains.

@@ -30,7 +30,6 @@ REQUEST_TIMEOUT = httpx.Timeout(60, connect=10)
 MAX_PAGE_BYTES = 50 * 1024 * 1024
 MAX_REPLY_BYTES = 1024 * 1024
 UNAVAILABLE_STATUSES = {
-    HTTPStatus.UNAUTHORIZED,
     HTTPStatus.TOO_MANY_REQUESTS,
     HTTPStatus.BAD_GATEWAY,
     HTTPStatus.SERVICE_UNAVAILABLE,
@@ -40,6 +39,10 @@ UNAVAILABLE_STATUSES = {
 
 class NotFoundError(ErpResponseError):
     """The ERP answered 404."""
+
+
+class RefusedTokenError(ErpUnavailableError):
+    """The ERP answered 401."""
 
 
 class ChangesBody(BaseModel):
@@ -63,8 +66,8 @@ class StockBody(FeedRow):
 
 
 class HttpConnector:
-    def __init__(self, *, url: str | None = None, token: str | None = None) -> None:
-        url = settings.ERP_URL if url is None else url
+    def __init__(self, *, token: str | None = None) -> None:
+        url = settings.ERP_URL
         token = settings.ERP_TOKEN if token is None else token
         if not url.startswith(("http://", "https://")):
             raise ImproperlyConfigured("ERP_URL must be set to an http:// or https:// address.")
@@ -155,6 +158,8 @@ def check_status(response: httpx.Response, label: str) -> None:
     message = f"{label}: the ERP answered {response.status_code} {response.reason_phrase}."
     if response.status_code == HTTPStatus.NOT_FOUND:
         raise NotFoundError(message)
+    if response.status_code == HTTPStatus.UNAUTHORIZED:
+        raise RefusedTokenError(message)
     if response.status_code in UNAVAILABLE_STATUSES:
         raise ErpUnavailableError(message)
     raise ErpResponseError(message)

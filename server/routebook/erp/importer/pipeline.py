@@ -39,7 +39,8 @@ def import_pages(pages: Iterable[ChangePage], report: ImportReport) -> str | Non
         # Deletions come last, so that a customer has left a route before the route is deleted.
         for table in tables:
             deletions.release_received_rows(table)
-            report.add_count(table.name, "deleted", deletions.delete_listed_rows(table))
+            if table.name in staging.names_with_deletions:
+                report.add_count(table.name, "deleted", deletions.delete_listed_rows(table))
             if table.name in staging.snapshot_names:
                 deleted_count = deletions.delete_absent_rows(
                     table,

@@ -6,6 +6,15 @@ from typing import Any
 
 from django.db import connection, transaction
 
+# With the default work_mem, large sorts and hash joins spill to disk. A temporary table needs no
+# durable commit, and a small sample tells the planner enough about it.
+TEMPORARY_TABLE_SETTINGS = """
+    SET LOCAL work_mem = '64MB';
+    SET LOCAL jit = off;
+    SET LOCAL synchronous_commit = off;
+    SET LOCAL default_statistics_target = 10
+"""
+
 
 def execute(statement: str, parameters: Mapping[str, Any] | None = None) -> int:
     """Return the number of affected rows."""
@@ -21,14 +30,20 @@ def fetch_rows(statement: str, parameters: Mapping[str, Any] | None = None) -> l
 
 
 def create_temporary_table(
-    name: str, query: str, parameters: Mapping[str, Any] | None = None
+    name: str,
+    query: str,
+    parameters: Mapping[str, Any] | None = None,
+    *,
+    analyzed_columns: str = "",
 ) -> int:
     """Replace the temporary table `name` by the result of `query`, and return its row count."""
     with transaction.atomic():
-        # With the default 4 MB, sorts and hash joins of a large table spill to disk.
-        execute("SET LOCAL work_mem = '64MB'; SET LOCAL jit = off")
-        execute(f"DROP TABLE IF EXISTS pg_temp.{name}")
-        return execute(f"CREATE TEMPORARY TABLE {name} AS {query}", parameters)
+        execute(f"{TEMPORARY_TABLE_SETTINGS}; DROP TABLE IF EXISTS pg_temp.{name}")
+        row_count = execute(f"CREATE TEMPORARY TABLE {name} AS {query}", parameters)
+        # Autovacuum cannot see a temporary table, and a join on it needs statistics.
+        if analyzed_columns:
+            execute(f"ANALYZE {name} ({analyzed_columns})")
+    return row_count
 
 
 @contextmanager

@@ -3,9 +3,11 @@
 changes nothing.
 """
 
-from collections import Counter, defaultdict
+from collections import Counter
+from collections.abc import Iterable
 from enum import StrEnum
-from operator import attrgetter
+from itertools import groupby
+from operator import attrgetter, itemgetter
 
 from django.db import connection
 
@@ -32,6 +34,7 @@ class StagingArea:
         self.report = report
         self.table_names: set[str] = set()
         self.snapshot_names: set[str] = set()
+        self.names_with_deletions: set[str] = set()
         # Invalid rows whose key is invalid too, by table name.
         self.unidentified_counts: Counter[str] = Counter()
         self.cursor: str | None = None
@@ -51,34 +54,24 @@ class StagingArea:
             self.snapshot_names.add(name)
             self._create_table(IMPORTED_TABLES[name])
 
-        rows: defaultdict[str, list[tuple[Action, FeedRow]]] = defaultdict(list)
-        for name, outcome in validate_page(page):
-            if isinstance(outcome, RowError):
-                rows[name] += self._skip_row(outcome)
-            else:
-                rows[name].append((Action.WRITE, outcome))
-        for name, outcome in validate_deletions(page):
-            if isinstance(outcome, RowError):
-                self.report.add_error(outcome)
-            else:
-                rows[name].append((Action.DELETE, outcome))
-
-        for name in IMPORTED_TABLES.keys() & rows.keys():
-            self._copy_rows(IMPORTED_TABLES[name], rows[name])
-        for _, company in rows["company"]:
-            self.company = CompanyRow.model_validate(company)
-        self.report.add_count("results", "received", len(rows["results"]))
-        return [row for _, row in rows["results"] if isinstance(row, DocumentResult)]
-
-    def _skip_row(self, error: RowError) -> list[tuple[Action, FeedRow]]:
-        self.report.add_error(error)
-        if error.table not in IMPORTED_TABLES:
-            return []
-        key = parse_row_key(IMPORTED_TABLES[error.table].schema, error.row)
-        if key is None:
-            self.unidentified_counts[error.table] += 1
-            return []
-        return [(Action.KEEP, key)]
+        results = []
+        for name, items in groupby(validate_page(page), key=itemgetter(0)):
+            outcomes = map(itemgetter(1), items)
+            if name in IMPORTED_TABLES:
+                self._copy_rows(IMPORTED_TABLES[name], Action.WRITE, outcomes)
+                continue
+            for outcome in outcomes:
+                if isinstance(outcome, RowError):
+                    self.report.add_error(outcome)
+                elif isinstance(outcome, CompanyRow):
+                    self.company = outcome
+                elif isinstance(outcome, DocumentResult):
+                    results.append(outcome)
+        for name, items in groupby(validate_deletions(page), key=itemgetter(0)):
+            self.names_with_deletions.add(name)
+            self._copy_rows(IMPORTED_TABLES[name], Action.DELETE, map(itemgetter(1), items))
+        self.report.add_count("results", "received", len(results))
+        return results
 
     def _create_table(self, table: ImportedTable) -> None:
         if table.name in self.table_names:
@@ -92,43 +85,63 @@ class StagingArea:
             f'(arrival bigserial, action text COLLATE "C", {columns})'
         )
 
-    def _copy_rows(self, table: ImportedTable, rows: list[tuple[Action, FeedRow]]) -> None:
+    def _copy_rows(
+        self, table: ImportedTable, action: Action, outcomes: Iterable[FeedRow | RowError]
+    ) -> None:
+        """Stream each row to PostgreSQL as it is validated, so the two work in parallel."""
         self._create_table(table)
-        self.report.add_count(table.name, "received", len(rows))
         field_names = list(table.schema.model_fields)
         get_values = attrgetter(*field_names)
-        statement = (
-            f"COPY {table.received_table} (action, {', '.join(table.staged_columns)}) FROM STDIN"
-        )
+        columns = ", ".join(table.staged_columns)
+        statement = f"COPY {table.received_table} (action, {columns}) FROM STDIN"
+        action_name = action.value
+        row_count = 0
         with connection.cursor() as cursor, cursor.copy(statement) as copy:
-            for action, row in rows:
-                if action is Action.WRITE:
-                    copy.write_row(("write", *get_values(row)))
-                else:
-                    copy.write_row((action.value, *(getattr(row, n, None) for n in field_names)))
+            for outcome in outcomes:
+                row_count += 1
+                if type(outcome) is table.schema:
+                    copy.write_row((action_name, *get_values(outcome)))
+                elif isinstance(outcome, FeedRow):
+                    copy.write_row((action_name, *_get_key_values(outcome, field_names)))
+                elif key := self._skip_row(table, action, outcome):
+                    copy.write_row((Action.KEEP.value, *_get_key_values(key, field_names)))
+        self.report.add_count(table.name, "received", row_count)
+
+    def _skip_row(self, table: ImportedTable, action: Action, error: RowError) -> FeedRow | None:
+        """Report `error`, and return the key of the stored row that a snapshot must keep."""
+        self.report.add_error(error)
+        if action is Action.DELETE:
+            return None
+        key = parse_row_key(table.schema, error.row)
+        if key is None:
+            self.unidentified_counts[table.name] += 1
+        return key
+
+
+def _get_key_values(key: FeedRow, field_names: list[str]) -> list[object]:
+    return [getattr(key, name, None) for name in field_names]
 
 
 def select_final_rows(table: ImportedTable) -> None:
     """Fill `staged_table` with the last valid row or deletion of each key."""
     keys = ", ".join(table.key_columns)
-    values = {name: name for name in table.staged_columns}
-    if table.schema.identity_fields:
-        values["id"] = f"coalesce(id, {_build_derived_id(table)}) AS id"
-    create_temporary_table(
-        table.staged_table,
-        f"""
-        SELECT DISTINCT ON ({keys}) *
-        FROM (SELECT arrival, action, {", ".join(values.values())} FROM {table.received_table}) rows
+    columns = ["action", *table.staged_columns]
+    query = f"""(
+        SELECT DISTINCT ON ({keys}) {", ".join(columns)} FROM {table.received_table}
+        WHERE ({keys}) IS NOT NULL
         ORDER BY {keys}, action = '{Action.KEEP}', arrival DESC
-        """,
-    )
-    execute(f"DROP TABLE {table.received_table}; ANALYZE {table.staged_table} ({keys}, action)")
+    )"""
+    if table.schema.identity_fields:
+        values = [_build_derived_id(table) if name == "id" else name for name in columns]
+        query += (
+            f" UNION ALL SELECT {', '.join(values)} FROM {table.received_table} WHERE id IS NULL"
+        )
+    create_temporary_table(table.staged_table, query, analyzed_columns=f"action, {keys}")
+    execute(f"DROP TABLE {table.received_table}")
 
 
 def _build_derived_id(table: ImportedTable) -> str:
     """Amounts are not part of the id, so a corrected amount updates the row in place."""
-    identity = (
-        f"""jsonb_build_array({", ".join(table.schema.identity_fields)})::text COLLATE "C\""""
-    )
-    rank = f"row_number() OVER (PARTITION BY customer_id, id, {identity} ORDER BY arrival)"
-    return f"left(md5({identity} || {rank}), {DERIVED_ID_LENGTH})"
+    identity = ", ".join(table.schema.identity_fields)
+    rank = f"row_number() OVER (PARTITION BY customer_id, {identity} ORDER BY arrival)"
+    return f"left(md5(ROW({identity}, {rank})::text), {DERIVED_ID_LENGTH})"

@@ -44,7 +44,7 @@ class ImportedTable:
     needs_approval: Callable[[int, int], bool] | None = None
     affects_assignments: bool = False
 
-    @property
+    @cached_property
     def schema(self) -> type[FeedRow]:
         return TABLE_SCHEMAS[self.name]
 
@@ -96,11 +96,11 @@ class ImportedTable:
 
     def get_column_type(self, column: str) -> str:
         """Return the stored type, so that staged decimals are rounded before the comparison."""
-        if column in self.key_columns:
-            return 'text COLLATE "C"'
-        if column not in self.model_fields:
-            return "text"
-        return str(self.model_fields[column].db_type(connection))
+        model_field = self.model_fields.get(column)
+        column_type = str(model_field.db_type(connection)) if model_field else "text"
+        # Keys use this collation, and it sorts several times faster than a locale's.
+        is_text = column_type == "text" or column_type.startswith("varchar")
+        return 'text COLLATE "C"' if is_text else column_type
 
     def match_keys(self, left: str, right: str) -> str:
         return " AND ".join(f"{left}.{column} = {right}.{column}" for column in self.key_columns)

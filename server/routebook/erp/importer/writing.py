@@ -14,6 +14,7 @@ from routebook.revisions.services import create_revision
 # A temporary table of the rows to write or delete, numbered from 1 in `row_index`.
 PENDING_TABLE = "pending_rows"
 BATCH_CONDITION = "pending.row_index BETWEEN %(first_index)s AND %(last_index)s"
+MIN_ANALYZED_ROW_COUNT = 500
 
 
 def write_changed_rows(table: ImportedTable) -> int:
@@ -49,7 +50,11 @@ def write_changed_rows(table: ImportedTable) -> int:
         SET {", ".join(f"{name} = excluded.{name}" for name in updated)}
         WHERE {table.ownership_condition}
     """
-    return write_in_batches(table, row_count, statement, table.default_values)
+    written_count = write_in_batches(table, row_count, statement, table.default_values)
+    # The downloads that follow a large import would be planned badly until autovacuum ran.
+    if written_count >= MIN_ANALYZED_ROW_COUNT:
+        execute(f"ANALYZE {table.stored_table}")
+    return written_count
 
 
 def select_pending_rows(

@@ -235,7 +235,7 @@ class Migration(migrations.Migration):
             ],
             options={
                 "verbose_name": "outbox document",
-                "verbose_name_plural": "outbox",
+                "verbose_name_plural": "outbox documents",
                 "ordering": ("-id",),
                 "indexes": [models.Index(fields=["state", "id"], name="outbox_entry_state")],
                 "constraints": [

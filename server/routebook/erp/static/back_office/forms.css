@@ -5,6 +5,7 @@
   padding: 0 12px;
   border: 1px solid var(--border-color);
   border-radius: 12px;
+  background-color: var(--surface);
   font-size: 0.875rem;
 }
 
@@ -16,6 +17,7 @@
   border: 0;
   border-radius: 12px;
   background: var(--info-tint);
+  box-shadow: none;
   color: var(--info);
   font: 600 0.875rem/40px var(--font-family-primary);
   letter-spacing: 0;

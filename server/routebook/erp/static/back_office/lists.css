@@ -10,6 +10,7 @@
 
 #changelist :is(.list-tools, .actions) {
   display: flex;
+  box-sizing: border-box;
   flex-wrap: wrap;
   gap: 8px;
   align-items: center;
@@ -35,7 +36,19 @@
   border: 1px solid var(--border-color);
   border-radius: 20px;
   line-height: 20px;
+  list-style: none;
   cursor: pointer;
+}
+
+.filter summary::after {
+  display: inline-block;
+  width: 5px;
+  height: 5px;
+  margin: 0 0 3px 6px;
+  border: solid;
+  border-width: 0 2px 2px 0;
+  content: '';
+  transform: rotate(45deg);
 }
 
 .filter summary.is-active,
@@ -71,7 +84,7 @@
   display: flex;
   gap: 8px;
   align-items: center;
-  max-width: 100%;
+  min-width: 0;
 }
 
 #changelist .results {
