@@ -1,6 +1,8 @@
 import { fromScaledInteger, Scale } from '../utils/decimal';
 import { splitSearchTerms } from '../utils/searchText';
 
+export const PRODUCT_PAGE_SIZE = 60;
+
 /** The columns that `toProduct` reads. `price` is the rate of $customerId, else the list price. */
 export const PRODUCT_COLUMNS_SQL = `
   products.id, code, name, familyId, taxRate, unitsPerPack, packaging, stock, promo,

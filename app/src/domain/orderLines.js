@@ -46,9 +46,10 @@ export function createOrderLine({ id, product, qty = '1', unit = 'unit' }) {
 }
 
 /** Returns `{ value }` or `{ error }` for the text of the number field `field`. */
-export function parseLineField(field, text) {
+export function parseLineField({ discountType }, field, text) {
   if (text.trim() === '') return EMPTY_FIELD_RESULTS[field];
-  return parseDecimalInput(text, SCALE_BY_FIELD[field]);
+  const isAmount = field === 'discountValue' && discountType === 'amount';
+  return parseDecimalInput(text, isAmount ? Scale.amount : SCALE_BY_FIELD[field]);
 }
 
 function setLineField(line, { field, value, text }) {
@@ -57,9 +58,16 @@ function setLineField(line, { field, value, text }) {
 
 /** Records `text` as typed into `field`, which is qty, price or discountValue. */
 export function typeLineField(line, field, text) {
-  const { value = line[field] } = parseLineField(field, text);
+  const { value = line[field] } = parseLineField(line, field, text);
   const editedLine = setLineField(line, { field, value, text });
   return field === 'price' ? { ...editedLine, otherUnitPrice: undefined } : editedLine;
+}
+
+/** Keeps the number; its typed text is parsed again, because an amount has fewer decimals. */
+export function changeDiscountType(line, discountType) {
+  const changedLine = { ...line, discountType };
+  const text = line.typedText?.discountValue;
+  return text === undefined ? changedLine : typeLineField(changedLine, 'discountValue', text);
 }
 
 /** Adds `step` to the quantity; a quantity that was not positive restarts at 1. */

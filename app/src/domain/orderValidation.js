@@ -12,7 +12,7 @@ function findLineErrors(line) {
   if (Big(line.price).lt(0)) errors.price = 'The price cannot be negative.';
   if (Big(line.discountValue).lt(0)) errors.discountValue = 'The discount cannot be negative.';
   for (const [field, text] of Object.entries(line.typedText ?? {})) {
-    const error = text !== undefined && parseLineField(field, text).error;
+    const error = text !== undefined && parseLineField(line, field, text).error;
     if (error) errors[field] = error;
   }
   if (Object.keys(errors).length > 0) return errors;

@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { Limits } from '../constants/limits';
-import { changeLineUnit, stepLineQuantity, typeLineField } from '../domain/orderLines';
+import {
+  changeDiscountType,
+  changeLineUnit,
+  stepLineQuantity,
+  typeLineField,
+} from '../domain/orderLines';
 import useDialogs from './useDialogs';
 import useServices from './useServices';
 
@@ -36,7 +41,9 @@ export default function useLineActions(draftStore) {
       typeField: (lineId, field, text) =>
         updateLine(lineId, (line) => typeLineField(line, field, text)),
       changeUnit: (lineId, unit) => updateLine(lineId, (line) => changeLineUnit(line, unit)),
-      setFields: (lineId, fields) => updateLine(lineId, (line) => ({ ...line, ...fields })),
+      changeDiscountType: (lineId, type) =>
+        updateLine(lineId, (line) => changeDiscountType(line, type)),
+      setNote: (lineId, note) => updateLine(lineId, (line) => ({ ...line, note })),
       removeLine(line) {
         removeLines([line.id]);
         showToast({

@@ -25,7 +25,7 @@ export default function useOrderProposal(draftStore) {
         showToast({ message: 'The usual products are already on this order.' });
       } else {
         showToast({
-          message: `${formatCount(addedLineIds.length, 'product')} added from the last 3 months`,
+          message: `${formatCount(addedLineIds.length, 'product')} proposed`,
           actionLabel: 'Undo',
           onAction: () => removeLines(addedLineIds),
         });

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { searchProducts } from '../db/productQueries';
+import { PRODUCT_PAGE_SIZE, searchProducts } from '../db/productQueries';
 import useLocalQuery from './useLocalQuery';
-
-export const PRODUCT_PAGE_SIZE = 60;
 
 /** Holds the text and filters of a product search, and its result. `listRef` refers to its List. */
 export default function useProductSearch({

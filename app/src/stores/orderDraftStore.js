@@ -86,12 +86,10 @@ export function createOrderDraftStore({ database, draft, isStored, isCopy, creat
         const { lines } = get();
         const productIds = new Set(lines.map((line) => line.productId));
         const newItems = items.filter(({ product }) => !productIds.has(product.id));
-        const newLines = newItems
-          .slice(0, Limits.orderLineCount - lines.length)
-          .map((item) => ({
-            ...createOrderLine({ ...item, id: createId() }),
-            position: nextPosition++,
-          }));
+        const newLines = newItems.slice(0, Limits.orderLineCount - lines.length).map((item) => ({
+          ...createOrderLine({ ...item, id: createId() }),
+          position: nextPosition++,
+        }));
         if (newLines.length > 0) applyEdit({ lines: [...lines, ...newLines] });
         return {
           addedLineIds: newLines.map((line) => line.id),

@@ -2,6 +2,7 @@ import { countLineUnits } from '../../domain/orderLines';
 import { countWholePacks, getStockLevel } from '../../domain/stockLevels';
 import useFormatter from '../../hooks/useFormatter';
 import Badge from '../Badge';
+import { formatQuantity } from '../orders/orderLabels';
 
 /** The last-synced stock. With a `line`, it is compared with that line and counted in its unit. */
 export default function StockBadge({ stock, line, isCompact }) {
@@ -20,7 +21,7 @@ export default function StockBadge({ stock, line, isCompact }) {
       />
     );
   if (level === 'low') {
-    const text = `Only ${formatNumber(stock)} ${isPack ? 'units ' : ''}left`;
+    const text = `Only ${isPack ? formatQuantity({ qty: stock, unit: 'unit' }, { formatNumber }) : formatNumber(stock)} left`;
     return (
       <Badge
         tone="warning"

@@ -27,37 +27,35 @@ function DraftLineCard({ line, index, product, lineActions, onOpenSheet, onFocus
 
   return (
     <Card tone={hasError || isWithdrawn ? 'danger' : undefined} style={styles.card}>
-      <Row gap="none" align="flex-start">
-        <View style={styles.summary}>
-          <Pressable
-            role="button"
-            accessibilityHint="Edits the price, discount and note"
-            onPress={() => onOpenSheet({ name: 'details', lineId: line.id })}
-            onLongPress={openMenu}
-            style={({ pressed }) => pressed && styles.pressed}
-          >
-            <Row gap="md" align="flex-start">
-              <ProductPhoto photoUrl={product?.photoUrl} />
-              <Column flex gap="xs">
-                <AppText variant="bodyStrong" numberOfLines={2}>
-                  {line.productName}
+      <View>
+        <Pressable
+          role="button"
+          accessibilityHint="Edits the price, discount and note"
+          onPress={() => onOpenSheet({ name: 'details', lineId: line.id })}
+          onLongPress={openMenu}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <Row gap="md" align="flex-start">
+            <ProductPhoto photoUrl={product?.photoUrl} />
+            <Column flex gap="xs">
+              <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+                {line.productName}
+              </AppText>
+              <Row wrap style={styles.badges}>
+                <AppText variant="caption" color="textSecondary">
+                  {formatUnitPrice(line, formatter)}
                 </AppText>
-                <Row wrap style={styles.badges}>
-                  <AppText variant="caption" color="textSecondary">
-                    {formatUnitPrice(line, formatter)}
-                  </AppText>
-                  {discount && (
-                    <Badge tone="promotion" text={discount} label={`Discount ${discount}`} />
-                  )}
-                  <OfferBadges promo={line.promo} isClearance={product?.discountedStock} />
-                  {isWithdrawn && <Badge tone="danger" icon="ban" text="No longer sold" />}
-                  {product?.isActive && <StockBadge stock={product.stock} line={line} />}
-                </Row>
-                <LineNote note={line.note} numberOfLines={2} />
-              </Column>
-            </Row>
-          </Pressable>
-        </View>
+                {discount && (
+                  <Badge tone="promotion" text={discount} label={`Discount ${discount}`} />
+                )}
+                <OfferBadges promo={line.promo} isClearance={product?.discountedStock} />
+                {isWithdrawn && <Badge tone="danger" icon="ban" text="No longer sold" />}
+                {product?.isActive && <StockBadge stock={product.stock} line={line} />}
+              </Row>
+              <LineNote note={line.note} numberOfLines={2} />
+            </Column>
+          </Row>
+        </Pressable>
         <IconButton
           icon="ellipsis-vertical"
           size={18}
@@ -66,7 +64,7 @@ function DraftLineCard({ line, index, product, lineActions, onOpenSheet, onFocus
           onPress={openMenu}
           style={styles.menuButton}
         />
-      </Row>
+      </View>
       <LineControls
         line={line}
         lineActions={lineActions}
@@ -81,8 +79,8 @@ export default memo(DraftLineCard);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: Spacing.md, paddingVertical: Spacing.md },
-  summary: { flex: 1 },
+  name: { marginRight: Spacing.xl },
   pressed: { opacity: 0.7 },
   badges: { columnGap: 6, rowGap: Spacing.xs },
-  menuButton: { marginTop: -10, marginRight: -Spacing.md },
+  menuButton: { position: 'absolute', top: -Spacing.md, right: -Spacing.md },
 });

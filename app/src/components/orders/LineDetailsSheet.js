@@ -81,7 +81,7 @@ export default function LineDetailsSheet({ line, lineActions, onClose }) {
           label="Discount as"
           options={DISCOUNT_TYPES}
           value={line.discountType}
-          onChange={(discountType) => lineActions.setFields(line.id, { discountType })}
+          onChange={(discountType) => lineActions.changeDiscountType(line.id, discountType)}
         />
       </Column>
       <TextField
@@ -93,7 +93,7 @@ export default function LineDetailsSheet({ line, lineActions, onClose }) {
         label="Line note"
         placeholder="For the warehouse or the driver"
         value={line.note}
-        onChangeText={(note) => lineActions.setFields(line.id, { note })}
+        onChangeText={(note) => lineActions.setNote(line.id, note)}
       />
     </Sheet>
   );
