@@ -8,6 +8,8 @@ export const OPEN_RECORD_SOURCES = {
   incident: 'incidents WHERE isOpen AND resolution IS NULL',
 };
 
+export const CUSTOMER_PAGE_SIZE = 30;
+
 const SORT_KEYS = {
   visitOrder: ['routeId', 'visitDay', 'visitOrder'],
   code: ['codeSortKey'],
@@ -34,8 +36,12 @@ const buildOpenCountJoinSql = (type) => `
 
 const CUSTOMER_ROWS_SQL = `
   SELECT id, code, name, town, postalAddress, lat, lng, openHours, visitDay, frequencyWeeks,
-    anchorDate, searchText, hasPromotion, hasClearance, openDebt, overdue, plannedDates,
-    nullif(max(lastInvoicedDate, coalesce(lastOrderDate, '')), '') AS lastSaleDate,
+    anchorDate, hasPromotion, hasClearance, openDebt, overdue, plannedDates,
+    coalesce(
+      (SELECT date FROM orders
+       WHERE customerId = customers.id AND date > lastInvoicedDate AND isEffective
+       ORDER BY date DESC LIMIT 1),
+      nullif(lastInvoicedDate, '')) AS lastSaleDate,
     coalesce(remarkCount, 0) AS remarkCount,
     coalesce(warningCount, 0) AS warningCount,
     coalesce(incidentCount, 0) AS incidentCount
@@ -43,10 +49,6 @@ const CUSTOMER_ROWS_SQL = `
   CROSS JOIN customers ON id = listedId
   CROSS JOIN customer_summaries ON customerId = id
   LEFT JOIN (${buildCustomerBalancesSql(IS_LISTED_SQL)}) USING (customerId)
-  LEFT JOIN (
-    SELECT customerId, max(date) AS lastOrderDate
-    FROM orders WHERE isEffective AND ${IS_LISTED_SQL} GROUP BY customerId
-  ) USING (customerId)
   LEFT JOIN (
     SELECT customerId, group_concat(date) AS plannedDates FROM visits
     WHERE isEffective AND outcome = 'planned' AND date >= $today AND ${IS_LISTED_SQL}

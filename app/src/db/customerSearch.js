@@ -3,11 +3,15 @@ import { isClosedAllDay, isClosedAt } from '../domain/openHours';
 import { addCalendarDays } from '../utils/dates';
 import { splitSearchTerms } from '../utils/searchText';
 import { buildCustomerBalancesSql } from './customerBalances';
-import { buildCustomerOrderSql, listCustomerRows, OPEN_RECORD_SOURCES } from './customerRows';
+import {
+  buildCustomerOrderSql,
+  CUSTOMER_PAGE_SIZE,
+  listCustomerRows,
+  OPEN_RECORD_SOURCES,
+} from './customerRows';
 import { listRoutes } from './routeQueries';
 
 export const NAME_SORT = { field: 'name', isDescending: false };
-export const CUSTOMER_PAGE_SIZE = 30;
 /** The `visitDay` filter value that selects customers without a valid schedule. */
 export const UNSCHEDULED_VISIT_DAY = 0;
 
@@ -26,6 +30,18 @@ const FILTER_VALUE_SQL = {
   town: 'town',
 };
 
+// An unpaid invoice past its date settles the question unless something adjusts the balance, so
+// the costly exact balance is computed only for the few adjusted customers.
+const ADJUSTED_CUSTOMERS_SQL = `
+  SELECT customerId FROM customer_summaries WHERE hasAdjustments
+  UNION SELECT customerId FROM outbox WHERE kind = 'receipt'`;
+const IS_OVERDUE_SQL = `(${buildSummarySql('oldestDueDate < $today')} AND (
+  id NOT IN (${ADJUSTED_CUSTOMERS_SQL})
+  OR id IN (
+    SELECT customerId
+    FROM (${buildCustomerBalancesSql(`customerId IN (${ADJUSTED_CUSTOMERS_SQL})`)})
+    WHERE overdue > 0)))`;
+
 /** Opening hours are parsed in JavaScript, so SQL receives the texts that raise the alert. */
 async function buildClosedCondition(database, name, isClosed) {
   const rows = await database.getAll('SELECT DISTINCT openHours FROM customers');
@@ -40,14 +56,8 @@ async function buildAlertCondition(database, type, { today, minuteOfDay }) {
       return buildClosedCondition(database, type, (text) => isClosedAt(text, today, minuteOfDay));
     case 'days':
       return buildClosedCondition(database, type, (text) => isClosedAllDay(text, today));
-    case 'overdue': {
-      const hasPastDebtSql = 'customerId IN (SELECT customerId FROM debts WHERE dueDate < $today)';
-      const balancesSql = buildCustomerBalancesSql(hasPastDebtSql);
-      return {
-        sql: `id IN (SELECT customerId FROM (${balancesSql}) WHERE overdue > 0)`,
-        $today: today,
-      };
-    }
+    case 'overdue':
+      return { sql: IS_OVERDUE_SQL, $today: today };
     case 'lastSale':
       return {
         sql: `(${buildSummarySql('lastInvoicedDate < $recentFrom')}

@@ -1,5 +1,7 @@
 import { getVisitCycle } from '../domain/visitSchedule';
 
+const SUMMARY_SOURCES = ['customers', 'sale_history', 'debts'];
+
 const CURRENT_OFFERS_SQL = `
   SELECT 'promotion', id FROM products WHERE isActive AND promo != ''
   UNION ALL
@@ -25,14 +27,17 @@ async function refreshProductOffers(transaction) {
   return deleted.changes + inserted.changes > 0;
 }
 
-async function refreshSaleSummaries(transaction, includesAll) {
+async function refreshAlertSummaries(transaction, includesAll) {
   await transaction.execute(`
     DELETE FROM customer_summaries WHERE ${buildScopeSql('customerId', includesAll)};
     INSERT INTO customer_summaries
     SELECT id,
       max(coalesce(lastSaleDate, ''), coalesce((SELECT max(date) ${CUSTOMER_SALES_SQL}), '')),
       ${buildHasOfferSql('promotion')},
-      ${buildHasOfferSql('clearance')}
+      ${buildHasOfferSql('clearance')},
+      (SELECT min(dueDate) FROM debts WHERE customerId = customers.id AND amount > paid),
+      EXISTS (SELECT 1 FROM debts WHERE customerId = customers.id
+        AND (amount < 0 OR unpostedAllocations != '[]'))
     FROM customers WHERE ${buildScopeSql('id', includesAll)}`);
 }
 
@@ -64,8 +69,8 @@ async function refreshVisitCycles(transaction, includesAll) {
 export async function refreshCustomerSummaries(transaction, { isFull, changedTables }) {
   const hasOfferChanges =
     changedTables.has('products') && (await refreshProductOffers(transaction));
-  if (hasOfferChanges || changedTables.has('customers') || changedTables.has('sale_history')) {
-    await refreshSaleSummaries(transaction, isFull || hasOfferChanges);
+  if (hasOfferChanges || SUMMARY_SOURCES.some((table) => changedTables.has(table))) {
+    await refreshAlertSummaries(transaction, isFull || hasOfferChanges);
   }
   if (changedTables.has('customers')) await refreshVisitCycles(transaction, isFull);
 }

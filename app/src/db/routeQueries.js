@@ -1,8 +1,8 @@
 import { listDueDates } from '../domain/visitSchedule';
 import { addCalendarDays } from '../utils/dates';
 import { fromScaledInteger } from '../utils/decimal';
-import { createSortKey } from '../utils/searchText';
-import { buildCustomerOrderSql, listCustomerRows } from './customerRows';
+import { createSortKey, splitSearchTerms } from '../utils/searchText';
+import { buildCustomerOrderSql, CUSTOMER_PAGE_SIZE, listCustomerRows } from './customerRows';
 import { buildCompletedVisitsSql, buildDueVisitParameters, DUE_VISITS_SQL } from './dueVisits';
 
 export const VISIT_ORDER_SORT = { field: 'visitOrder', isDescending: false };
@@ -21,13 +21,13 @@ export async function listRoutes(database, { sellerCode = null } = {}) {
   );
 }
 
-function listStops(database, { date, routeId, sort }) {
+function listStops(database, { date, routeId, sort = VISIT_ORDER_SORT }) {
   const orderSql =
     sort.field === 'visitOrder'
       ? `stopNumber ${sort.isDescending ? 'DESC' : 'ASC'}`
       : buildCustomerOrderSql(sort);
   return database.getAll(
-    `SELECT customerId, isScheduled, isVisited, sold, collected, noSaleReason,
+    `SELECT customerId, searchText, isScheduled, isVisited, sold, collected, noSaleReason,
        row_number() OVER (ORDER BY isScheduled DESC, ${buildCustomerOrderSql(VISIT_ORDER_SORT)})
          AS stopNumber
      FROM (${DUE_VISITS_SQL})
@@ -42,16 +42,7 @@ function listStops(database, { date, routeId, sort }) {
   );
 }
 
-/**
- * Returns the rows of db/customerRows.js for the customers due on `date`, each with stopNumber,
- * isScheduled, isVisited, and that day's sold, collected and noSaleReason (null for none).
- * One-off visits are numbered last. A null `routeId` means every route.
- */
-export async function listDueCustomers(
-  database,
-  { date, routeId, today, sort = VISIT_ORDER_SORT },
-) {
-  const stops = await listStops(database, { date, routeId, sort });
+async function listStopCustomers(database, { stops, today }) {
   const stopById = new Map(stops.map((stop) => [stop.customerId, stop]));
   const customers = await listCustomerRows(database, { customerIds: [...stopById.keys()], today });
   for (const customer of customers) {
@@ -64,6 +55,18 @@ export async function listDueCustomers(
     customer.noSaleReason = stop.noSaleReason;
   }
   return customers;
+}
+
+/**
+ * Returns the rows of db/customerRows.js for the customers due on `date`, each with stopNumber,
+ * isScheduled, isVisited, and that day's sold, collected and noSaleReason (null for none).
+ * One-off visits are numbered last. A null `routeId` means every route.
+ */
+export async function listDueCustomers(database, { date, routeId, today }) {
+  return listStopCustomers(database, {
+    stops: await listStops(database, { date, routeId }),
+    today,
+  });
 }
 
 /** Returns `{ [date]: dueCount }` for the dates from `from` to `to` that have visits. */
@@ -109,20 +112,35 @@ async function getDayTotals(database, { date, routeId, customerIds }) {
 }
 
 /**
- * Returns `{ date, customers, progress }`. A day without customers also has `nextVisitDay` and
- * `otherRouteCount`, the customers due that day on other routes.
+ * Returns `{ date, text, customerIds, progress, customers, matchCount }`. `customers` are the first
+ * `limit` rows of listDueCustomers that match `text`. A day with nobody due also has `nextVisitDay`
+ * and `otherRouteCount`, the customers due that day on other routes.
  */
-export async function getRouteDay(database, { date, routeId = null, today, sort }) {
-  const customers = await listDueCustomers(database, { date, routeId, today, sort });
-  const customerIds = customers.map(({ id }) => id);
-  const progress = {
-    dueCount: customers.length,
-    visitedCount: customers.filter(({ isVisited }) => isVisited).length,
-    ...(await getDayTotals(database, { date, routeId, customerIds })),
+export async function getRouteDay(
+  database,
+  { date, routeId = null, today, sort, text = '', limit = CUSTOMER_PAGE_SIZE },
+) {
+  const stops = await listStops(database, { date, routeId, sort });
+  const customerIds = stops.map(({ customerId }) => customerId);
+  const terms = splitSearchTerms(text);
+  const matches = stops.filter(({ searchText }) =>
+    terms.every((term) => searchText.includes(term)),
+  );
+  const day = {
+    date,
+    text,
+    customerIds,
+    progress: {
+      dueCount: stops.length,
+      visitedCount: stops.filter(({ isVisited }) => isVisited).length,
+      ...(await getDayTotals(database, { date, routeId, customerIds })),
+    },
+    customers: await listStopCustomers(database, { stops: matches.slice(0, limit), today }),
+    matchCount: matches.length,
   };
-  if (customers.length > 0) return { date, customers, progress };
+  if (stops.length > 0) return day;
 
   const nextVisitDay = await findNextVisitDay(database, { date, routeId });
   const dueCounts = await countDueCustomers(database, { from: date, to: date });
-  return { date, customers, progress, nextVisitDay, otherRouteCount: dueCounts[date] ?? 0 };
+  return { ...day, nextVisitDay, otherRouteCount: dueCounts[date] ?? 0 };
 }

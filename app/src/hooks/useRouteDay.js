@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { countDueCustomers, getRouteDay, listRoutes, VISIT_ORDER_SORT } from '../db/routeQueries';
 import { addCalendarDays, getWeekStart } from '../utils/dates';
 import useLocalQuery from './useLocalQuery';
+import usePagedCustomers from './usePagedCustomers';
 import useSetting from './useSetting';
 import useToday from './useToday';
 
-/** Holds the selected route, date and sort of Route day, and loads what they select. */
-export default function useRouteDay() {
+/** Holds the selected route, date and sort of Route day, and loads the matches of `text`. */
+export default function useRouteDay(text) {
   const today = useToday();
   // Null follows the clock, so the screen moves on at midnight.
   const [selectedDate, setSelectedDate] = useState(null);
@@ -23,7 +24,11 @@ export default function useRouteDay() {
   const date = selectedDate ?? today;
   const weekStart = getWeekStart(date);
 
-  const dayQuery = useLocalQuery(getRouteDay, { date, routeId, today, sort });
+  const {
+    query: dayQuery,
+    loadMore,
+    criteriaKey,
+  } = usePagedCustomers(getRouteDay, { date, routeId, today, sort, text });
   const countsQuery = useLocalQuery(countDueCustomers, {
     from: weekStart,
     to: addCalendarDays(weekStart, 6),
@@ -38,6 +43,8 @@ export default function useRouteDay() {
     route,
     routeId,
     sort,
+    loadMore,
+    criteriaKey,
     dueCounts: countsQuery.data,
     dayQuery: { ...dayQuery, isLoading: isLoading || dayQuery.isLoading },
     selectDate: (newDate) => setSelectedDate(newDate === today ? null : newDate),

@@ -9,18 +9,14 @@ import RouteDayList from '../components/route/RouteDayList';
 import Screen from '../components/Screen';
 import AddVisitSheet from '../components/visits/AddVisitSheet';
 import VisitMenu from '../components/visits/VisitMenu';
-import { filterCustomers } from '../domain/customerMatching';
 import useRouteDay from '../hooks/useRouteDay';
 
 export default function RouteDayScreen({ navigation }) {
-  const routeDay = useRouteDay();
-  const { date, today, routeId, dayQuery } = routeDay;
   const [typedText, setTypedText] = useState('');
+  const routeDay = useRouteDay(typedText.trim());
+  const { date, today, routeId, dayQuery } = routeDay;
   const [menuCustomer, setMenuCustomer] = useState(null);
   const [isAdding, setIsAdding] = useState(false);
-  const searchText = typedText.trim();
-  const dueCustomers = dayQuery.data?.customers ?? [];
-  const matches = filterCustomers(dueCustomers, searchText);
   const dayActions = {
     onOpenPlan: () => navigation.navigate('VisitPlan', { routeId, date }),
     onAddCustomer: () => setIsAdding(true),
@@ -51,9 +47,9 @@ export default function RouteDayScreen({ navigation }) {
     <Screen header={header}>
       <QueryContent query={dayQuery}>
         {(day) =>
-          searchText && matches.length === 0 ? (
+          day.text && day.matchCount === 0 ? (
             <OffRouteMatches
-              searchText={searchText}
+              searchText={day.text}
               onClearSearch={() => setTypedText('')}
               onOpenMenu={setMenuCustomer}
             />
@@ -61,8 +57,6 @@ export default function RouteDayScreen({ navigation }) {
             <RouteDayList
               routeDay={routeDay}
               day={day}
-              matches={matches}
-              searchText={searchText}
               onOpenMenu={setMenuCustomer}
               {...dayActions}
             />
@@ -73,7 +67,7 @@ export default function RouteDayScreen({ navigation }) {
       {isAdding && (
         <AddVisitSheet
           date={date}
-          dueCustomerIds={dueCustomers.map(({ id }) => id)}
+          dueCustomerIds={dayQuery.data?.customerIds ?? []}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -1,5 +1,6 @@
 import { UNSCHEDULED_VISIT_DAY } from '../../db/customerSearch';
 import { describeFrequency, WEEKDAYS } from '../../domain/visitSchedule';
+import { toggleItem } from '../../utils/collections';
 import { ALERT_TYPES } from './alertPresentation';
 
 /** Returns `[{ name, title, options: [{ value, title, icon? }] }]` for getCustomerFilterValues. */
@@ -56,9 +57,5 @@ export function toFilters(activeOptions) {
 }
 
 export function toggleFilterValue(filters, name, value) {
-  const values = filters[name] ?? [];
-  const newValues = values.includes(value)
-    ? values.filter((other) => other !== value)
-    : [...values, value];
-  return { ...filters, [name]: newValues };
+  return { ...filters, [name]: toggleItem(filters[name] ?? [], value) };
 }

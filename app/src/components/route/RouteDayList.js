@@ -12,20 +12,12 @@ import EmptyDay from './EmptyDay';
 import StopCard from './StopCard';
 
 /** The stops of `day` that match the search, under the day's progress and notices. */
-export default function RouteDayList({
-  routeDay,
-  day,
-  matches,
-  searchText,
-  onOpenMenu,
-  onOpenPlan,
-  onAddCustomer,
-}) {
+export default function RouteDayList({ routeDay, day, onOpenMenu, onOpenPlan, onAddCustomer }) {
   const navigation = useNavigation();
   const localTime = useLocalTime();
-  const { today, routeId, sort } = routeDay;
-  const { date, customers, progress } = day;
-  const listRef = useScrollReset(JSON.stringify([date, routeId, sort, searchText]));
+  const { today, routeId, loadMore, criteriaKey } = routeDay;
+  const { date, text, customers, progress } = day;
+  const listRef = useScrollReset(criteriaKey);
   const header = (
     <>
       <SyncNotice />
@@ -63,15 +55,17 @@ export default function RouteDayList({
     <List
       ref={listRef}
       isRefreshable
-      data={matches}
-      header={!searchText && header}
-      footer={!searchText && footer}
+      data={customers}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      header={!text && header}
+      footer={!text && footer}
       renderItem={({ item }) => (
         <StopCard
           customer={item}
           date={date}
           localTime={localTime}
-          searchText={searchText}
+          searchText={text}
           onOpenMenu={() => onOpenMenu(item)}
         />
       )}

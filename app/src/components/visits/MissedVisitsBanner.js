@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { listMissedVisits } from '../../db/visitQueries';
+import { getMissedVisits } from '../../db/visitQueries';
 import { MISSED_VISIT_WINDOW_DAYS } from '../../domain/visitSchedule';
 import useFormatter from '../../hooks/useFormatter';
 import useLocalQuery from '../../hooks/useLocalQuery';
@@ -14,47 +14,43 @@ import DividedList from '../DividedList';
 import ListRow from '../ListRow';
 import Sheet from '../Sheet';
 
-// After a holiday a whole route is missed; a sheet is not virtualized.
-const MAX_LISTED_COUNT = 40;
-
 /** Counts the route's missed visits and lists them in a sheet. Renders nothing without any. */
 export default function MissedVisitsBanner({ routeId }) {
   const today = useToday();
   const { formatDate } = useFormatter();
   const { planVisits } = useVisitActions();
-  const customers = useLocalQuery(listMissedVisits, { today, routeId }).data ?? [];
+  const { customers, missedCount } = useLocalQuery(getMissedVisits, { today, routeId }).data ?? {};
   const [isOpen, setIsOpen] = useState(false);
-  if (customers.length === 0) return null;
+  if (!missedCount) return null;
 
-  const listedCustomers = customers.slice(0, MAX_LISTED_COUNT);
   function addToToday(selectedCustomers) {
-    if (selectedCustomers.length === customers.length) setIsOpen(false);
+    if (selectedCustomers.length === missedCount) setIsOpen(false);
     planVisits(selectedCustomers, today);
   }
 
   return (
     <>
       <Banner
-        message={`${formatCount(customers.length, 'visit')} missed`}
+        message={`${formatCount(missedCount, 'visit')} missed`}
         actionLabel="Review"
         onAction={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet
           title="Missed visits"
-          subtitle={`Due in the last ${MISSED_VISIT_WINDOW_DAYS} days, with no visit or sale since`}
+          subtitle={`From the last ${MISSED_VISIT_WINDOW_DAYS} days`}
           onClose={() => setIsOpen(false)}
           footer={
-            listedCustomers.length > 1 && (
+            customers.length > 1 && (
               <Button
-                title={`Add these ${listedCustomers.length} to today`}
-                onPress={() => addToToday(listedCustomers)}
+                title={`Add these ${customers.length} to today`}
+                onPress={() => addToToday(customers)}
               />
             )
           }
         >
           <DividedList>
-            {listedCustomers.map((customer) => (
+            {customers.map((customer) => (
               <ListRow
                 key={customer.id}
                 title={customer.name}
@@ -71,9 +67,9 @@ export default function MissedVisitsBanner({ routeId }) {
               />
             ))}
           </DividedList>
-          {customers.length > MAX_LISTED_COUNT && (
+          {missedCount > customers.length && (
             <AppText variant="detail" color="textSecondary" align="center">
-              {`The oldest ${MAX_LISTED_COUNT} of ${customers.length} are shown.`}
+              {`The oldest ${customers.length} of ${missedCount} are shown.`}
             </AppText>
           )}
         </Sheet>

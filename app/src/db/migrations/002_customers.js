@@ -5,7 +5,11 @@ CREATE TABLE customer_summaries (
   -- The later of the ERP's lastSaleDate and the last sale in the history; '' for never.
   lastInvoicedDate TEXT NOT NULL,
   hasPromotion INTEGER NOT NULL,
-  hasClearance INTEGER NOT NULL
+  hasClearance INTEGER NOT NULL,
+  -- Of the invoices that the ERP holds as unpaid.
+  oldestDueDate TEXT,
+  -- A credit note or an unposted receipt makes the balance differ from those invoices.
+  hasAdjustments INTEGER NOT NULL
 ) WITHOUT ROWID;
 
 -- One row for each customer with a valid schedule; see getVisitCycle.
