@@ -19,7 +19,10 @@ ROW_TYPES = (dict, Mapping)
 RECORD_SCHEMAS: dict[str, type[FeedRow]] = {"results": DocumentResult, "company": CompanyRow}
 
 
-def remove_absent_fields(row: Row) -> dict[str, Any]:
+def remove_absent_fields(row: Row) -> Row:
+    # Most rows of the large tables have no absent field, and need no copy.
+    if all(row.values()):
+        return row
     return {name: value for name, value in row.items() if value is not None and value != ""}
 
 

@@ -1,7 +1,9 @@
 """The connector for an ERP that implements docs/erp-http.md."""
 
 from collections.abc import Iterator
+from functools import cache
 from http import HTTPStatus
+from ssl import SSLContext
 from typing import Any, TypeVar
 from urllib.parse import quote
 
@@ -75,7 +77,10 @@ class HttpConnector:
             raise ImproperlyConfigured("ERP_TOKEN must be set.")
         # Following a redirect would let a response send this server to another address.
         self.client = httpx.Client(
-            base_url=url, headers={"Authorization": f"Bearer {token}"}, follow_redirects=False
+            base_url=url,
+            headers={"Authorization": f"Bearer {token}"},
+            follow_redirects=False,
+            verify=get_ssl_context(),
         )
 
     def fetch_changes(self, cursor: str) -> Iterator[ChangePage]:
@@ -145,6 +150,12 @@ class HttpConnector:
         except httpx.HTTPError as error:
             # The text of a protocol error can quote the Authorization header.
             raise ErpUnavailableError(f"{label} failed: {type(error).__name__}.") from error
+
+
+@cache
+def get_ssl_context() -> SSLContext:
+    """Load the trusted certificates once, instead of for every live stock request."""
+    return httpx.create_ssl_context()
 
 
 def quote_path_segment(value: str) -> str:
