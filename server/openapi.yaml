@@ -930,12 +930,14 @@ components:
             $ref: '#/components/schemas/OrderLine'
         erpNumber:
           type: string
+          title: ERP number
         erpTotal:
           type:
           - string
           - 'null'
           format: decimal
           pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          title: ERP total
         isInvoiced:
           type: boolean
       required:
@@ -1366,6 +1368,7 @@ components:
           type: string
         erpNumber:
           type: string
+          title: ERP number
       required:
       - id
       - customerId

@@ -89,12 +89,19 @@ LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "filters": {
+        "omit_handshakes": {
+            "()": "django.utils.log.CallbackFilter",
+            "callback": lambda record: '"WebSocket ' not in str(record.msg),
+        },
+    },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "django": {"handlers": [], "level": "WARNING"},
         # Access lines would hold client addresses and the tokens of set-password links.
         "uvicorn.access": {"level": "WARNING"},
+        "uvicorn.error": {"filters": ["omit_handshakes"]},
         "routebook": {"level": env.str("LOG_LEVEL", default="INFO")},
     },
 }

@@ -36,7 +36,7 @@ class Receipt(UploadedRecord):
     total = models.DecimalField(**AMOUNT)
     resolution = models.CharField(max_length=20, choices=ReceiptResolution, null=True, blank=True)
     resolution_note = models.TextField(blank=True)
-    erp_number = models.TextField(blank=True)
+    erp_number = models.TextField("ERP number", blank=True)
 
     class Meta(UploadedRecord.Meta):
         constraints = [*UploadedRecord.Meta.constraints, build_resolution_constraint("receipt")]

@@ -21,8 +21,8 @@ class Order(UploadedRecord):
     total_net = models.DecimalField(**AMOUNT)
     total_tax = models.DecimalField(**AMOUNT)
     resolution = models.CharField(max_length=20, choices=DiscardResolution, null=True, blank=True)
-    erp_number = models.TextField(blank=True)
-    erp_total = models.DecimalField(null=True, blank=True, **AMOUNT)
+    erp_number = models.TextField("ERP number", blank=True)
+    erp_total = models.DecimalField("ERP total", null=True, blank=True, **AMOUNT)
     is_invoiced = models.BooleanField(default=False)
 
     class Meta(UploadedRecord.Meta):

@@ -5,6 +5,7 @@ import orjson
 from django.http import HttpResponse
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import ParseError
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -53,6 +54,9 @@ class UploadView(APIView):
         responses={200: UploadResponseSerializer, **describe_errors(400, 401, 403, 413, 415)},
     )
     def post(self, request: Request) -> Response:
+        if request.stream is None:
+            # DRF reads a chunked body as empty, which would look like an upload of nothing.
+            raise ParseError("The request needs a JSON body and a Content-Length header.")
         results = apply_upload(
             seller_code=get_request_user(request).seller_code,
             uploads=parse_upload(request.data),

@@ -1,9 +1,11 @@
 import asyncio
+import logging
 from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.utils import timezone
+from redis import RedisError
 from rest_framework import serializers
 
 from routebook.accounts.selectors import get_seller_scope
@@ -12,6 +14,9 @@ from routebook.revisions.push import CHANGES_GROUP
 
 UNAUTHORIZED_CLOSE_CODE = 4401
 AUTHENTICATION_TIMEOUT_CLOSE_CODE = 4408
+TRY_AGAIN_LATER_CLOSE_CODE = 1013
+
+logger = logging.getLogger(__name__)
 
 
 class AuthenticateFrameSerializer(serializers.Serializer[None]):
@@ -33,20 +38,29 @@ class SyncConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
 
     authentication_timeout_seconds: float = 10
     seller_codes: list[str] | None = None
+    timeout_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            logger.warning("Push connection closed: %s", type(error).__name__)
+            await self.close(TRY_AGAIN_LATER_CLOSE_CODE)
+        finally:
+            self._cancel_timeout()
 
     async def connect(self) -> None:
-        self.timeout_task = asyncio.create_task(self._close_after_timeout())
         await self.accept()
+        self.timeout_task = asyncio.create_task(self._close_after_timeout())
 
     async def disconnect(self, code: int) -> None:
-        self.timeout_task.cancel()
         if self.seller_codes is not None:
             await self.channel_layer.group_discard(CHANGES_GROUP, self.channel_name)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.seller_codes is not None:
             return
-        self.timeout_task.cancel()
+        self._cancel_timeout()
         try:
             frame = await self.decode_json(text_data or "")
         except (ValueError, RecursionError):
@@ -66,3 +80,7 @@ class SyncConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
     async def _close_after_timeout(self) -> None:
         await asyncio.sleep(self.authentication_timeout_seconds)
         await self.close(AUTHENTICATION_TIMEOUT_CLOSE_CODE)
+
+    def _cancel_timeout(self) -> None:
+        if self.timeout_task:
+            self.timeout_task.cancel()

@@ -1,5 +1,6 @@
 import pytest
 from asgiref.sync import async_to_sync
+from django.db import connection
 
 from routebook.catalogue import services
 from routebook.catalogue.models import Product
@@ -84,6 +85,15 @@ def test_the_catalogue_is_streamed_in_chunks(phone):
 
     assert response["Content-Length"] == "300000"
     assert [len(chunk) for chunk in read_chunks(response)] == [262_144, 37_856]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_a_slow_download_holds_no_database_connection(phone):
+    services.save_catalogue_pdf(content=b"%PDF")
+
+    response = phone.http.get("/catalogue.pdf")
+
+    assert (response.streaming, connection.connection) == (True, None)
 
 
 def test_the_download_header_names_the_catalogue_version(phone):

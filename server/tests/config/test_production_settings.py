@@ -7,6 +7,7 @@ import sys
 
 from django.conf import settings
 from django.core.management import call_command
+from django.db import connection
 
 from config.celery import app as celery_app
 
@@ -44,6 +45,10 @@ def test_the_defaults_pass_the_deployment_check():
         "System check identified no issues (0 silenced).\n",
         "",
     )
+
+
+def test_the_database_is_reached_through_a_bounded_pool():
+    assert connection.pool.max_size == 10
 
 
 def test_every_scheduled_task_exists():

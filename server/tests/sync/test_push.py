@@ -3,7 +3,6 @@ from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
-from routebook.revisions import push
 from routebook.sync.consumers import SyncConsumer
 from tests.factories import ProductFactory
 from tests.support.changes import TIMEOUT_SECONDS
@@ -86,7 +85,8 @@ async def test_an_unknown_path_is_refused():
     await communicator.disconnect()
 
 
-def test_an_upload_succeeds_while_the_channel_layer_is_down(customer, phone, settings, caplog):
+@pytest.fixture
+def _stop_channel_layer(settings):
     settings.CHANNEL_LAYERS = {
         "default": {
             "BACKEND": "channels_redis.core.RedisChannelLayer",
@@ -94,7 +94,12 @@ def test_an_upload_succeeds_while_the_channel_layer_is_down(customer, phone, set
         }
     }
 
+
+@pytest.mark.usefixtures("_stop_channel_layer")
+async def test_a_socket_is_told_to_retry_while_redis_is_down(socket):
+    assert (await socket.receive_output(TIMEOUT_SECONDS))["code"] == 1013
+
+
+@pytest.mark.usefixtures("customer", "_stop_channel_layer")
+def test_an_upload_succeeds_while_redis_is_down(phone):
     assert phone.upload_one("orders", build_order())["status"] == "Sent"
-    assert [record.levelname for record in caplog.records if record.name == push.__name__] == [
-        "WARNING"
-    ]

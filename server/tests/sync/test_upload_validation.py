@@ -12,7 +12,7 @@ def post_upload(phone, body):
 
 @pytest.mark.parametrize(
     "body",
-    ["{", "[]", "null", '{"orders": 1}', '{"invoices": []}', '{"orders": [NaN]}', b"\xff"],
+    ["", "{", "[]", "null", '{"orders": 1}', '{"invoices": []}', '{"orders": [NaN]}', b"\xff"],
 )
 def test_a_malformed_body_gets_a_json_400(phone, body):
     response = post_upload(phone, body)

@@ -50,7 +50,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("resolution_note", models.TextField(blank=True)),
-                ("erp_number", models.TextField(blank=True)),
+                ("erp_number", models.TextField(blank=True, verbose_name="ERP number")),
                 (
                     "customer",
                     models.ForeignKey(

@@ -49,10 +49,16 @@ class Migration(migrations.Migration):
                         blank=True, choices=[("discarded", "Discarded")], max_length=20, null=True
                     ),
                 ),
-                ("erp_number", models.TextField(blank=True)),
+                ("erp_number", models.TextField(blank=True, verbose_name="ERP number")),
                 (
                     "erp_total",
-                    models.DecimalField(blank=True, decimal_places=2, max_digits=14, null=True),
+                    models.DecimalField(
+                        blank=True,
+                        decimal_places=2,
+                        max_digits=14,
+                        null=True,
+                        verbose_name="ERP total",
+                    ),
                 ),
                 ("is_invoiced", models.BooleanField(default=False)),
                 (
