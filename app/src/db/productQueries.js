@@ -24,7 +24,7 @@ export function toProduct(row) {
 }
 
 function buildSearchCondition({ text, customerId, filters }) {
-  const conditions = ['isActive'];
+  const conditions = ['isActive = 1'];
   const parameters = {};
   function addCondition(sql, values) {
     conditions.push(sql);

@@ -78,7 +78,7 @@ test('the photo catalogue continues the search and adds to the order', async () 
 
 test('the product sheet adds to the order', async () => {
   await renderSearch();
-  await pressButton(/^House red/);
+  await pressButton(/House red.*P-1/);
 
   await pressButton('Add to order');
 

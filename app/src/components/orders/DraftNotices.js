@@ -14,7 +14,7 @@ export default function DraftNotices({ savedOrder, hasCustomer, hasWriteError })
       {isLocked && (
         <Banner
           tone="danger"
-          message="This order was sent before these changes were saved. Ask the office to correct it."
+          message="This order has been sent, so changes here cannot be saved. Ask the office to correct it."
         />
       )}
       {savedOrder?.status === 'Rejected' && !isLocked && (

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { evaluateLine } from '../../domain/orderValidation';
 import useFormatter from '../../hooks/useFormatter';
+import useLineField from '../../hooks/useLineField';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Banner from '../Banner';
@@ -11,34 +12,29 @@ import SegmentedControl from '../SegmentedControl';
 import Sheet from '../Sheet';
 import StatRow from '../StatRow';
 import TextField from '../TextField';
-import { formatTaxRate, formatUnitName, getFieldText } from './orderLabels';
+import { formatTaxRate, formatUnitName } from './orderLabels';
 
-const MAX_NUMBER_LENGTH = 20;
 const DISCOUNT_TYPES = [
   { value: 'amount', title: 'Amount' },
   { value: 'pct', title: '%' },
   { value: 'units', title: 'Units' },
 ];
 
+function NumberField({ line, field, lineActions, ...fieldProps }) {
+  const inputProps = useLineField({ line, field, lineActions });
+  return <TextField error={evaluateLine(line).errors[field]} {...inputProps} {...fieldProps} />;
+}
+
 /** Edits a draft line. Every keystroke is stored, so closing the sheet loses nothing. */
 export default function LineDetailsSheet({ line, lineActions, onClose }) {
   const formatter = useFormatter();
-  const { errors, totals } = evaluateLine(line);
+  const { totals } = evaluateLine(line);
   const formatTotal = (field) => (totals ? formatter.formatMoney(totals[field]) : '–');
   const discountLabels = {
     amount: 'Discount amount',
     pct: 'Discount in %',
     units: `Free ${line.unit}s`,
   };
-
-  const getFieldProps = (field) => ({
-    value: getFieldText(line, field, formatter),
-    error: errors[field],
-    onChangeText: (text) => lineActions.typeField(line.id, field, text),
-    inputMode: 'decimal',
-    maxLength: MAX_NUMBER_LENGTH,
-    selectTextOnFocus: true,
-  });
 
   const footer = (
     <>
@@ -68,11 +64,19 @@ export default function LineDetailsSheet({ line, lineActions, onClose }) {
         />
       )}
       <Row gap="md" align="flex-start">
-        <TextField label="Quantity" style={styles.field} {...getFieldProps('qty')} />
-        <TextField
+        <NumberField
+          label="Quantity"
+          style={styles.field}
+          field="qty"
+          line={line}
+          lineActions={lineActions}
+        />
+        <NumberField
           label={`Price per ${line.unit}`}
           style={styles.field}
-          {...getFieldProps('price')}
+          field="price"
+          line={line}
+          lineActions={lineActions}
         />
       </Row>
       <Column gap="xs">
@@ -84,10 +88,12 @@ export default function LineDetailsSheet({ line, lineActions, onClose }) {
           onChange={(discountType) => lineActions.changeDiscountType(line.id, discountType)}
         />
       </Column>
-      <TextField
+      <NumberField
         label={discountLabels[line.discountType]}
         placeholder="0"
-        {...getFieldProps('discountValue')}
+        field="discountValue"
+        line={line}
+        lineActions={lineActions}
       />
       <TextField
         label="Line note"

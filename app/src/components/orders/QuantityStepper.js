@@ -3,20 +3,18 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { FontFamily, Radius, Size } from '../../constants/theme';
 import { evaluateLine } from '../../domain/orderValidation';
 import useColors from '../../hooks/useColors';
-import useFormatter from '../../hooks/useFormatter';
+import useLineField from '../../hooks/useLineField';
 import IconButton from '../IconButton';
-import { getFieldText } from './orderLabels';
 
-const MAX_TEXT_LENGTH = 20;
 const CHARACTER_WIDTH = 12;
 
 /** A line's quantity, stepped or typed. At 1 or less, the minus button removes the line. */
 export default function QuantityStepper({ line, lineActions, onFocus, onBlur, style }) {
   const colors = useColors();
-  const text = getFieldText(line, 'qty', useFormatter());
+  const inputProps = useLineField({ line, field: 'qty', lineActions, onBlur });
   const { id, productName } = line;
   const borderColor = evaluateLine(line).errors.qty ? colors.danger : colors.border;
-  const width = Math.max(Size.touchTarget, text.length * CHARACTER_WIDTH);
+  const width = Math.max(Size.touchTarget, inputProps.value.length * CHARACTER_WIDTH);
 
   return (
     <View style={[styles.box, { backgroundColor: colors.surface, borderColor }, style]}>
@@ -37,14 +35,9 @@ export default function QuantityStepper({ line, lineActions, onFocus, onBlur, st
       )}
       <TextInput
         aria-label={`Quantity of ${productName}`}
-        value={text}
-        onChangeText={(typedText) => lineActions.typeField(id, 'qty', typedText)}
+        {...inputProps}
         onFocus={onFocus}
-        onBlur={onBlur}
-        inputMode="decimal"
         enterKeyHint="done"
-        selectTextOnFocus
-        maxLength={MAX_TEXT_LENGTH}
         maxFontSizeMultiplier={1.3}
         style={[styles.input, { width, color: colors.text }]}
       />

@@ -26,14 +26,6 @@ export function formatTaxRate(taxRate, { formatPercent }) {
   return formatPercent(Big(taxRate).times(100), 3);
 }
 
-/** Returns the text of a number field: as typed, else its value in the phone's notation. */
-export function getFieldText(line, field, { formatDecimalInput }) {
-  const typedText = line.typedText?.[field];
-  if (typedText !== undefined) return typedText;
-  if (field === 'discountValue' && Big(line.discountValue).eq(0)) return '';
-  return formatDecimalInput(line[field], field === 'price' ? 2 : 0);
-}
-
 /** The ERP's number, or until there is one the start of the order's id. */
 export function getOrderNumber({ id, erpNumber }) {
   return erpNumber || id.slice(0, 8).toUpperCase();

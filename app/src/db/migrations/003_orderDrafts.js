@@ -18,5 +18,6 @@ CREATE TABLE order_draft_lines (
   PRIMARY KEY (orderId, id)
 ) WITHOUT ROWID;
 
-CREATE INDEX products_by_name ON products (nameSortKey, codeSortKey);
+-- Covers a text search in display order, so only the matching page reads the table.
+CREATE INDEX products_by_name ON products (isActive, nameSortKey, codeSortKey, searchText);
 `;
