@@ -57,7 +57,10 @@ export function createFormatter({ locale, currency }) {
     formatWholeMoney: (amount) => wholeMoneyFormat.format(Number(roundDecimal(amount, 0))),
     formatPrice: (price) => priceFormat.format(Number(price)),
     formatNumber: (value) => numberFormat.format(Number(value)),
-    formatDistance: (kilometres) => `${numberFormat.format(Number(kilometres.toFixed(1)))} km`,
+    formatDistance: (kilometres) =>
+      kilometres < 0.995
+        ? `${Math.round(kilometres * 100) * 10} m`
+        : `${numberFormat.format(Number(kilometres.toFixed(1)))} km`,
     /** `percentage` is out of 100. */
     formatPercent: (percentage, scale = 1) =>
       `${numberFormat.format(Number(roundDecimal(percentage, scale)))}%`,

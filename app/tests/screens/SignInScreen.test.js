@@ -2,10 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { ApiError } from '../../src/services/apiErrors';
 import { buildUser } from '../support/builders';
+import { pressButton } from '../support/interactions';
 import { renderSignedOutApp } from '../support/renderApp';
 
 const rejectWith = (kind) => jest.fn().mockRejectedValue(new ApiError({ kind }));
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function submitCredentials() {
   await userEvent.paste(await screen.findByLabelText('E-mail'), 'seller@routebook.test');

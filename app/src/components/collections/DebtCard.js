@@ -10,8 +10,9 @@ import DueDateText from './DueDateText';
 
 export default function DebtCard({ customerId, debt }) {
   const navigation = useNavigation();
-  const { formatDate, formatMoney } = useFormatter();
-  const isOverdue = debt.dueDate < useToday();
+  const { formatMoney, formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const isOverdue = debt.dueDate < today;
   const renderDetail = (text) => (
     <AppText variant="detail" color="textSecondary">
       {text}
@@ -28,7 +29,7 @@ export default function DebtCard({ customerId, debt }) {
       <AmountCard
         {...commonProps}
         leading={<IconTile icon="arrow-undo" tone="success" />}
-        detail={renderDetail(`Credit note · ${formatDate(debt.issueDate)}`)}
+        detail={renderDetail(`Credit note · ${formatRelativeDate(debt.issueDate, today)}`)}
         amountColor="success"
       />
     );
@@ -43,7 +44,7 @@ export default function DebtCard({ customerId, debt }) {
       note={
         isPartlyPaid
           ? renderDetail(`left of ${formatMoney(debt.amount)}`)
-          : isOverdue && renderDetail(`Due ${formatDate(debt.dueDate)}`)
+          : isOverdue && renderDetail(formatRelativeDate(debt.dueDate, today))
       }
     />
   );

@@ -1,0 +1,105 @@
+import {
+  captureScreen,
+  createDemoReceipt,
+  EXTREME_CUSTOMER,
+  LOGINS,
+  SCENARIO_CUSTOMERS,
+  signIn,
+  test,
+} from '../support';
+import {
+  expectText,
+  openCustomer,
+  openMoreLink,
+  openTab,
+  pressButton,
+  setQueryFault,
+} from '../support/controls';
+
+const { twoDebts, nearLimit, creditNote, proposal } = SCENARIO_CUSTOMERS;
+
+async function captureState(page, name, text) {
+  await expectText(page, text);
+  await captureScreen(page, name);
+}
+
+test('collection and receipt', async ({ page }) => {
+  await signIn(page);
+  await openCustomer(page, twoDebts);
+  await pressButton(page, 'Collect');
+  await page.getByLabel('Payment amount').fill('200');
+  await captureState(page, 'collection-overpayment', 'more than');
+  await page.getByLabel('Payment amount').fill('120');
+  await captureState(page, 'collection', '€30.00 left');
+  await pressButton(page, 'Add another payment');
+  await page.getByRole('radio', { name: 'Cheque' }).last().click();
+  await captureState(page, 'collection-two-payments', 'Cheque number');
+  await pressButton(page, /^Confirm/);
+  await captureState(page, 'receipt-pending', 'Pending');
+  await pressButton(page, 'Share PDF');
+  await page.frameLocator('iframe').getByText('Total received').waitFor();
+  await captureScreen(page, 'receipt-document');
+  await pressButton(page, 'Close document');
+  await pressButton(page, 'Delete receipt');
+  await captureState(page, 'receipt-void', 'Void this receipt');
+});
+
+test('debts and invoice', async ({ page }) => {
+  await signIn(page);
+  for (const [name, customer, text] of [
+    ['debts-empty', proposal, 'No open debts'],
+    ['debts-credit-note', creditNote, 'Credit note'],
+    ['debts', nearLimit, 'Ageing'],
+  ]) {
+    await openCustomer(page, customer);
+    await openTab(page, 'Debts');
+    await captureState(page, name, text);
+    if (customer !== nearLimit) await pressButton(page, 'Back');
+  }
+  await pressButton(page, /INV-/);
+  await captureState(page, 'invoice', 'Lines');
+});
+
+test('day summary and outstanding', async ({ page, api }) => {
+  await api.upload({ receipts: [createDemoReceipt(), createDemoReceipt()] });
+  await signIn(page);
+  await openMoreLink(page, 'Day summary');
+  await captureState(page, 'day-summary', 'Collected');
+  await pressButton(page, /Rejected$/);
+  await captureState(page, 'receipt-rejected', 'Was meant for');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Previous day');
+  await captureState(page, 'day-summary-empty', 'Nothing collected');
+  await pressButton(page, 'Back');
+  await setQueryFault(page, 'loading');
+  await pressButton(page, 'Outstanding');
+  await captureState(page, 'outstanding-loading', 'Largest first');
+  await setQueryFault(page, 'error');
+  await captureState(page, 'outstanding-error', 'could not be loaded');
+  await setQueryFault(page, null);
+  await pressButton(page, 'Try again');
+  await captureState(page, 'outstanding', 'Open debt');
+});
+
+test('manager', async ({ page, api }) => {
+  await api.upload({ receipts: [createDemoReceipt()] });
+  await signIn(page, LOGINS.manager);
+  await openMoreLink(page, 'Day summary');
+  await captureState(page, 'day-summary-manager', '1 receipt');
+});
+
+test.describe('extreme content', () => {
+  test.use({ companyOptions: { hasExtremeContent: true } });
+
+  test('collection', async ({ page }) => {
+    await signIn(page);
+    await openMoreLink(page, 'Outstanding');
+    await captureState(page, 'outstanding-extreme', EXTREME_CUSTOMER.name);
+    await pressButton(page, EXTREME_CUSTOMER.name);
+    await captureState(page, 'debts-extreme', 'Ageing');
+    await pressButton(page, 'Collect');
+    await captureState(page, 'collection-extreme', 'Left to pay');
+    await pressButton(page, /^Confirm/);
+    await captureState(page, 'receipt-extreme', 'Pending');
+  });
+});
