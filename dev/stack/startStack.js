@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { startErpSimulator } from '../erp-simulator/startErpSimulator';
 import { createDemoCompany, TEST_TODAY } from '../fixtures';
+import { createBackups } from './backups';
 import { createShiftedClock } from './clock';
 import { startCommandRunner } from './commandRunner';
 import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './databases';
@@ -105,7 +106,7 @@ async function startParts(options, addCleanup) {
   addCleanup(stopWorker);
   if (withWorker) startWorker();
 
-  const restoreDatabase = (snapshotId) => runner.runCommand('restore_snapshot', snapshotId);
+  const { saveDatabase, restoreDatabase } = createBackups(runner, env.MEDIA_ROOT);
   return {
     apiUrl,
     erpUrl: simulator.url,
@@ -116,7 +117,7 @@ async function startParts(options, addCleanup) {
     runManagementCommand: runner.runManagementCommand,
     startWorker,
     stopWorker,
-    saveDatabase: () => runner.runCommand('save_snapshot'),
+    saveDatabase,
     restoreDatabase,
     /** Returns to a snapshot taken before the ERP first changed, and resets the ERP to match. */
     async reset(snapshotId) {

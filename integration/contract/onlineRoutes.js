@@ -51,6 +51,13 @@ export function describeOnlineRoutes(backend) {
     expect(body.toString('latin1', 8, 12)).toBe('WEBP');
   });
 
+  test('a catalogue that the ERP withdrew gets 404', async () => {
+    backend.erp.setCatalogueVersion(null);
+    await backend.runExchange();
+
+    expect((await session.request('/catalogue.pdf')).status).toBe(404);
+  });
+
   test('the catalogue is a PDF of the stated length', async () => {
     const { headers, body } = await session.request('/catalogue.pdf');
 
