@@ -6,11 +6,12 @@ from django.conf import settings
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from routebook.erp.delivery import get_pending_entries
 from routebook.erp.importer.pipeline import import_pages
 from routebook.erp.importer.report import ImportReport
 from routebook.erp.locks import Lock, hold_lock
 from routebook.erp.models import ExchangeRun, HeldSnapshot, LinkState
-from routebook.erp.outbox import publish_task
+from routebook.erp.outbox import publish_task, retry_entries
 from routebook.erp.protocol import ChangePage
 from routebook.erp.registry import open_connector
 from routebook.erp.retries import report_failure
@@ -45,7 +46,7 @@ def run_import(*, lock_timeout_seconds: float = 0) -> ExchangeRun:
             _record_failure(run)
         else:
             run.status = ExchangeRun.Status.SUCCEEDED
-            LinkState.update(import_failing_since=None, import_error="")
+            _record_success(state)
         run.finished_at = timezone.now()
         report.save(run)
     return run
@@ -77,6 +78,13 @@ def _close_interrupted_runs() -> None:
         run.error = "The worker stopped during this exchange."
         run.save()
         _record_failure(run)
+
+
+def _record_success(previous_state: LinkState) -> None:
+    LinkState.update(import_failing_since=None, import_error="")
+    # The ERP is back, so the documents need not wait out a backoff that grew during the outage.
+    if previous_state.import_failing_since:
+        retry_entries(get_pending_entries(ignore_backoff=True))
 
 
 def _record_failure(run: ExchangeRun) -> None:

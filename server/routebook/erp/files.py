@@ -42,6 +42,13 @@ def record_catalogue_version(version: str) -> None:
     )
 
 
+def release_deleted_photos() -> None:
+    """Mark the photos of deleted products for removal. A product that returns is copied again."""
+    deleted_ids = Product.objects.filter(deleted=True).values("id")
+    photos = FileCopy.objects.filter(kind=FileCopy.Kind.PHOTO, product_id__in=deleted_ids)
+    photos.exclude(erp_version="").update(erp_version="", next_attempt_at=timezone.now())
+
+
 def get_outdated_copies() -> QuerySet[FileCopy]:
     return FileCopy.objects.exclude(copied_version=F("erp_version"))
 
@@ -78,7 +85,7 @@ def copy_due_files(connector: ErpConnector, *, lock_timeout_seconds: float = 0) 
 
 def _copy_photo(connector: ErpConnector, file_copy: FileCopy) -> None:
     product_id = file_copy.product_id
-    if not file_copy.erp_version or not Product.objects.filter(id=product_id).exists():
+    if not file_copy.erp_version:
         catalogue.delete_product_photo(product_id=product_id)
         return
     content = connector.fetch_photo(product_id)

@@ -35,16 +35,7 @@ def get_stored_result(*, kind: str, record_id: UUID | str) -> StoredResult | Non
 
 def apply_results(results: Sequence[DocumentResult]) -> int:
     """Store `results` in order and update their records. Return how many were new."""
-    stored_results = {
-        (stored.kind, stored.record_id): stored
-        for stored in StoredResult.objects.filter(record_id__in=[result.id for result in results])
-    }
-    # This first comparison needs no lock, and spares a repeated result its revision.
-    candidates = [
-        result
-        for result in results
-        if _merge_result(stored_results.get((result.kind, result.id)), result)
-    ]
+    candidates = _remove_repeated_results(results)
     new_count = 0
     for offset in range(0, len(candidates), RESULTS_PER_REVISION):
         seller_codes: set[str] = set()
@@ -67,6 +58,28 @@ def reapply_stored_result(entry: OutboxEntry) -> bool:
         stored.refresh_from_db()
         _update_record(stored, version)
     return True
+
+
+def _remove_repeated_results(results: Sequence[DocumentResult]) -> list[DocumentResult]:
+    """Drop the records whose results add up to the stored one, which then need no revision."""
+    stored_results = {
+        (stored.kind, stored.record_id): stored
+        for stored in StoredResult.objects.filter(record_id__in=[result.id for result in results])
+    }
+    final_results = dict(stored_results)
+    for result in results:
+        if merged := _merge_result(final_results.get((result.kind, result.id)), result):
+            final_results[result.kind, result.id] = merged
+    changed_keys = {
+        key
+        for key, final in final_results.items()
+        if key not in stored_results or not _has_same_values(final, stored_results[key])
+    }
+    return [result for result in results if (result.kind, result.id) in changed_keys]
+
+
+def _has_same_values(first: StoredResult, second: StoredResult) -> bool:
+    return all(getattr(first, name) == getattr(second, name) for name in RESULT_FIELDS)
 
 
 def _is_booked(result: StoredResult) -> bool:
@@ -96,7 +109,7 @@ def _merge_result(stored: StoredResult | None, result: DocumentResult) -> Stored
     if stored is None:
         return merged
     is_outdated = _is_booked(stored) or result.sync_version < stored.sync_version
-    is_repeated = all(getattr(merged, name) == getattr(stored, name) for name in RESULT_FIELDS)
+    is_repeated = _has_same_values(merged, stored)
     return None if is_repeated or (is_outdated and not _is_booked(merged)) else merged
 
 

@@ -44,6 +44,17 @@ def test_a_photo_without_a_version_is_removed(erp, product_id):
     assert get_photo_url() is None
 
 
+def test_a_deleted_product_loses_its_photo_until_it_returns(erp, product_id):
+    erp.log.append(("deletions", "products", {"id": product_id}))
+    copy_files()
+    assert get_photo_url() is None
+
+    erp.update_row("products", product_id)
+    copy_files()
+
+    assert get_photo_url() is not None
+
+
 def test_a_file_that_is_no_image_keeps_the_previous_photo(erp, product_id):
     first_url = get_photo_url()
     erp.set_photo(product_id, b"<svg onload='alert(1)'/>")

@@ -94,6 +94,17 @@ def test_an_upload_made_while_the_erp_is_down_is_delivered_after_the_backoff(erp
     assert get_delivered_ids(erp) == [order.id]
 
 
+def test_the_first_import_after_an_outage_ends_the_backoff(erp, order):
+    with erp.interrupt_link():
+        tasks.deliver_outbox()
+        tasks.import_changes()
+
+    tasks.import_changes()
+    tasks.deliver_outbox()
+
+    assert get_delivered_ids(erp) == [order.id]
+
+
 def test_a_delivered_document_is_not_sent_again(erp, order):
     tasks.deliver_outbox()
     tasks.deliver_outbox()

@@ -55,6 +55,16 @@ def test_a_later_result_adds_the_invoice_and_keeps_the_number(order):
     assert (order.is_invoiced, order.erp_number, order.erp_total) == (True, "SO-7", Decimal("29.7"))
 
 
+def test_a_replayed_sequence_of_results_changes_nothing(order):
+    results = [build_result(order, isInvoiced=False), build_result(order, isInvoiced=True)]
+    import_page(results=results)
+
+    run = import_page(results=results)
+
+    order.refresh_from_db()
+    assert (order.is_invoiced, run.changed_count) == (True, 0)
+
+
 def test_a_rejection_of_an_older_version_is_ignored(order):
     import_result(order, "Rejected", reason="On hold")
     resubmit_record(order)

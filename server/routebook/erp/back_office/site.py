@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.contrib import admin
+from django.contrib.auth.views import LogoutView
 from django.http import HttpRequest
 from django.urls import URLPattern, URLResolver, path
 
@@ -25,6 +26,9 @@ class BackOfficeSite(admin.AdminSite):
 
     def index(self, request: HttpRequest, extra_context: dict[str, Any] | None = None) -> Any:
         return super().index(request, build_overview() | (extra_context or {}))
+
+    def logout(self, request: HttpRequest, extra_context: dict[str, Any] | None = None) -> Any:
+        return LogoutView.as_view(next_page="admin:index")(request)
 
     def get_urls(self) -> list[URLResolver | URLPattern]:
         exchange_url = path("exchange/", self.admin_view(start_exchange), name="start_exchange")

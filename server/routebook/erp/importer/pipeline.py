@@ -49,6 +49,7 @@ def import_pages(pages: Iterable[ChangePage], report: ImportReport) -> str | Non
                 )
                 report.add_count(table.name, "deleted", deleted_count)
 
+    files.release_deleted_photos()
     if staging.catalogue_version is not None:
         files.record_catalogue_version(staging.catalogue_version)
     if staging.cursor is not None:

@@ -1,6 +1,7 @@
 import re
 
 import pytest
+from django.contrib.messages import get_messages
 from django.test import Client
 
 from routebook.accounts.models import DeviceToken, User
@@ -53,7 +54,7 @@ def test_a_user_is_kept_when_the_invitation_fails(add_user, settings):
 
     response = add_user()
 
-    assert "was not sent" in str(list(response.wsgi_request._messages)[-1])
+    assert "was not sent" in str(list(get_messages(response.wsgi_request))[-1])
     assert not get_new_user().has_usable_password()
 
 
@@ -108,6 +109,12 @@ def test_an_administrator_signs_in(client, administrator):
     form = {"username": "Office@Example.com", "password": PASSWORD, "next": "/admin/"}
 
     assert client.post("/admin/login/", form).url == "/admin/"
+
+
+def test_signing_out_returns_to_the_sign_in_page(office):
+    response = office.post("/admin/logout/", follow=True)
+
+    assert response.redirect_chain[-1] == ("/admin/login/?next=/admin/", 302)
 
 
 def test_sign_in_is_throttled(client, administrator):

@@ -126,6 +126,10 @@
   white-space: nowrap;
 }
 
+#content td:is(.field-last_error, .field-error, .field-message, .field-text) {
+  min-width: 200px;
+}
+
 /* "No" is a plain fact here, not an error. */
 img[alt='False'] {
   filter: grayscale(1);

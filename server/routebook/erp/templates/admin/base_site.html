@@ -24,14 +24,17 @@
   </a>
 {% endblock %}
 
-{% block welcome-msg %}<strong>{{ user.name }}</strong>{% endblock %}
-
-{% block userlinks %}
-  <a href="{% url 'admin:password_change' %}">Change password</a>
-  <form id="logout-form" method="post" action="{% url 'admin:logout' %}">
-    {% csrf_token %}
-    <button type="submit">Sign out</button>
-  </form>
+{% block usertools %}
+  {% if has_permission %}
+    <div id="user-tools">
+      <strong>{{ user.name }}</strong>
+      <a href="{% url 'admin:password_change' %}">Change password</a>
+      <form id="logout-form" method="post" action="{% url 'admin:logout' %}">
+        {% csrf_token %}
+        <button type="submit">Sign out</button>
+      </form>
+    </div>
+  {% endif %}
 {% endblock %}
 
 {% block nav-breadcrumbs %}{% endblock %}

@@ -9,7 +9,7 @@
       {% if failures %}
         <h2>The ERP link is failing</h2>
         {% for failure in failures %}
-          <p><strong>{{ failure.activity }}, for {{ failure.since|timesince }}.</strong> {{ failure.message }}</p>
+          <p><strong>{{ failure.activity }} has been failing for {{ failure.since|timesince }}.</strong> {{ failure.message }}</p>
         {% endfor %}
         <p>Sellers can keep working. What they upload is kept and sent when the link is back.</p>
       {% elif last_run %}
