@@ -30,6 +30,6 @@ export default function DetailRow({ name, value, color, isTotal, style }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: Spacing.xs / 2 },
-  name: { maxWidth: '55%' },
-  value: { flex: 1 },
+  name: { flexShrink: 0, maxWidth: '55%' },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -10,6 +10,7 @@ export default function MenuSheet({ actions, onClose, ...sheetProps }) {
         {actions.filter(Boolean).map(({ isDestructive, onPress, ...rowProps }) => (
           <ListRow
             key={rowProps.title}
+            label={[rowProps.title, rowProps.subtitle].filter(Boolean).join(' ')}
             tone={isDestructive ? 'danger' : 'primary'}
             titleColor={isDestructive ? 'danger' : 'text'}
             onPress={() => {

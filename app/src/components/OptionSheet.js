@@ -20,6 +20,7 @@ export default function OptionSheet({
           <ListRow
             key={String(option.value)}
             role="radio"
+            label={[option.title, option.subtitle].filter(Boolean).join(' ')}
             aria-checked={option.value === value}
             title={option.title}
             subtitle={option.subtitle}
