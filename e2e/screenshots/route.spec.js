@@ -77,7 +77,9 @@ test('Route day', async ({ page, api }) => {
   await page.getByRole('radio', { name: 'Tue 12' }).click();
   await captureState(page, 'route-future-day', 'Due on this day');
   await goOffline(page);
-  await page.getByRole('radio', { name: 'Sun 17' }).click();
+  await pressButton(page, 'Back to today');
+  await pressButton(page, 'Route: North Coast');
+  await page.getByRole('radio', { name: 'Upland Villages' }).click();
   await captureState(page, 'route-empty-offline', 'No customers due');
 });
 
@@ -87,7 +89,9 @@ test('Visit plan', async ({ page }) => {
   await pressButton(page, 'Visit plan');
   await pressButton(page, 'Change route');
   await page.getByRole('radio', { name: 'North Coast' }).click();
-  await captureState(page, 'visit-plan', '3. La Marina Tapas');
+  await captureState(page, 'visit-plan', 'visits missed');
+  await pressButton(page, 'Change route');
+  await page.getByRole('radio', { name: 'Upland Villages' }).click();
   await page.getByRole('radio', { name: 'Sunday' }).click();
   await captureState(page, 'visit-plan-empty', 'No visits on Sunday');
 });
@@ -98,7 +102,7 @@ test('Customers', async ({ page }) => {
   await captureState(page, 'customers', /^\d+ customers$/);
   await pressButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'North Coast' }).click();
-  await captureState(page, 'customers-filters', 'Visit day');
+  await captureState(page, 'customers-filters', 'Show 90 customers');
   await pressButton(page, /^Show \d+/);
   await searchCustomers(page, 'ashc');
   await captureState(page, 'customers-search', /^Ashc$/);

@@ -24,17 +24,16 @@ export default function useRouteDay(text) {
   const date = selectedDate ?? today;
   const weekStart = getWeekStart(date);
 
-  const {
-    query: dayQuery,
-    loadMore,
-    criteriaKey,
-  } = usePagedCustomers(getRouteDay, { date, routeId, today, sort, text });
+  const isRestoring = isSelectionLoading || isSortLoading || routesQuery.isLoading;
+  const { query, loadMore, criteriaKey } = usePagedCustomers(
+    getRouteDay,
+    isRestoring ? null : { date, routeId, today, sort, text },
+  );
   const countsQuery = useLocalQuery(countDueCustomers, {
     from: weekStart,
     to: addCalendarDays(weekStart, 6),
     routeId,
   });
-  const isLoading = isSelectionLoading || isSortLoading || routesQuery.isLoading;
 
   return {
     today,
@@ -46,7 +45,7 @@ export default function useRouteDay(text) {
     loadMore,
     criteriaKey,
     dueCounts: countsQuery.data,
-    dayQuery: { ...dayQuery, isLoading: isLoading || dayQuery.isLoading },
+    dayQuery: query,
     selectDate: (newDate) => setSelectedDate(newDate === today ? null : newDate),
     selectRoute: (newRouteId) => setSelection({ routeId: newRouteId }),
     setSort,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Button from '../components/Button';
 import CountBadge from '../components/CountBadge';
@@ -18,6 +19,7 @@ import QueryContent from '../components/QueryContent';
 import Screen from '../components/Screen';
 import SyncNotice from '../components/sync/SyncNotice';
 import TabHeader from '../components/TabHeader';
+import { Spacing } from '../constants/theme';
 import { getCustomerFilterValues, NAME_SORT } from '../db/customerSearch';
 import useCustomerSearch from '../hooks/useCustomerSearch';
 import useFormatter from '../hooks/useFormatter';
@@ -31,14 +33,16 @@ export default function CustomersScreen({ navigation }) {
   const localTime = useLocalTime();
   const sellerCode = useSellerFilter();
   const [text, setText] = useState('');
-  const [sort, setSort] = useSetting('customerSort', NAME_SORT);
+  const [sort, setSort, isSortLoading] = useSetting('customerSort', NAME_SORT);
   const [selectedFilters, setSelectedFilters] = useState({});
   const [isFiltering, setIsFiltering] = useState(false);
   const filterValues = useLocalQuery(getCustomerFilterValues, { sellerCode }).data;
   const groups = listFilterGroups(filterValues, useFormatter());
   const activeOptions = listActiveOptions(groups, selectedFilters);
   const filters = toFilters(activeOptions);
-  const { query, loadMore, criteriaKey } = useCustomerSearch({ text, sort, filters, sellerCode });
+  const { query, loadMore, criteriaKey } = useCustomerSearch(
+    isSortLoading ? null : { text, sort, filters, sellerCode },
+  );
   const listRef = useScrollReset(criteriaKey);
 
   function clearCriteria() {
@@ -101,7 +105,7 @@ export default function CustomersScreen({ navigation }) {
             data={customers}
             onEndReached={loadMore}
             onEndReachedThreshold={2}
-            ListHeaderComponent={<SyncNotice style={{ paddingBottom: 8 }} />}
+            ListHeaderComponent={<SyncNotice style={styles.notice} />}
             renderItem={({ item }) => (
               <PortfolioCard customer={item} searchText={text} localTime={localTime} />
             )}
@@ -121,3 +125,7 @@ export default function CustomersScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingBottom: Spacing.sm },
+});

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Spacing } from '../../constants/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
@@ -18,9 +20,9 @@ export default function AlertCard({ type, title, message, causes = [], link, onO
   const { icon, tone } = ALERT_TYPES[type];
   const visibleCauses = isExpanded ? causes : causes.slice(0, COLLAPSED_CAUSE_COUNT);
   return (
-    <Card style={{ paddingBottom: 4 }}>
+    <Card style={styles.card}>
       <DividedList>
-        <Row gap="md" align="flex-start" style={{ paddingBottom: 12 }}>
+        <Row gap="md" align="flex-start" style={styles.summary}>
           <IconTile icon={icon} tone={tone} size={40} />
           <Column flex>
             <AppText role="heading" variant="subheading" color={tone === 'danger' ? tone : 'text'}>
@@ -55,3 +57,8 @@ export default function AlertCard({ type, title, message, causes = [], link, onO
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: Spacing.xs },
+  summary: { paddingBottom: Spacing.md },
+});

@@ -16,9 +16,9 @@ export default function CustomerSummary({ customer }) {
     { name: 'Last sale', value: lastSaleDate ? formatRelativeDate(lastSaleDate, today) : 'Never' },
   ];
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <ContactButtons customer={customer} />
-      <Divider style={{ marginTop: 4 }} />
+      <Divider />
       <StatRow stats={stats} />
     </Column>
   );

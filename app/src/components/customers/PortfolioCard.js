@@ -35,7 +35,11 @@ export default function PortfolioCard({ customer, searchText, localTime, onOpenM
           ) : (
             <Badge text="No visit planned" icon="calendar-outline" />
           )}
-          <AlertBadges alerts={listCustomerAlerts(customer, localTime)} today={today} />
+          <AlertBadges
+            alerts={listCustomerAlerts(customer, localTime)}
+            today={today}
+            isAmountHidden
+          />
         </>
       }
     />

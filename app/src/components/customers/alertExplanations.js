@@ -30,7 +30,7 @@ function listTextCauses(records, { formatter, today }, tab) {
 
 const EXPLAINERS = {
   overdue: (alert, debts, { customer, formatter, today }) => ({
-    message: `${formatCount(debts.length, 'invoice')} past due. Open debt is ${formatter.formatMoney(customer.openDebt)}.`,
+    message: `${formatCount(debts.length, 'invoice')} past due; ${formatter.formatMoney(customer.openDebt)} open`,
     causes: debts.map((debt) => ({
       id: debt.id,
       title: joinDetails(debt.invoiceNo, formatter.formatMoney(debt.outstanding)),
@@ -40,11 +40,11 @@ const EXPLAINERS = {
     link: createTabLink('See debts', 'debts'),
   }),
   warning: (alert, warnings, context) => ({
-    message: 'From your office, and still open.',
+    message: 'From your office, and still open',
     causes: listTextCauses(warnings, context, 'incidents'),
   }),
   incident: (alert, incidents, { customer, formatter: { formatNumber } }) => ({
-    message: 'The delivery differed from the sale.',
+    message: 'The delivery differed from the sale',
     causes: incidents.map(({ id, productName, soldQty, deliveredQty }) => ({
       id,
       title: productName ?? 'Unknown product',
@@ -59,27 +59,27 @@ const EXPLAINERS = {
   days: ({ nextVisitDate }, causes, { formatter, today }) => ({
     message: nextVisitDate
       ? `Next visit: ${formatter.formatRelativeDate(nextVisitDate, today, 'weekday')}`
-      : 'No visit planned.',
+      : 'No visit planned',
     link: createTabLink('See next visits', 'data'),
   }),
   lastSale: ({ lastSaleDate }, causes, { formatter }) => ({
     message: lastSaleDate
-      ? `The last sale was on ${formatter.formatDate(lastSaleDate, 'medium')}, over ${MAX_DAYS_WITHOUT_SALE} days ago.`
-      : 'No sale to this customer is on record.',
+      ? `The last sale was on ${formatter.formatDate(lastSaleDate, 'medium')}, over ${MAX_DAYS_WITHOUT_SALE} days ago`
+      : 'No sale to this customer is on record',
     link: createTabLink('See history', 'history'),
   }),
   promotion: (alert, products, context) => ({
     title: 'On promotion',
-    message: `${formatCount(products.length, 'product')} this customer has bought.`,
+    message: `${formatCount(products.length, 'product')} bought before`,
     causes: listProductCauses(products, context, ({ promo }) => promo),
   }),
   clearance: (alert, products, context) => ({
     title: 'Discounted stock',
-    message: `${formatCount(products.length, 'product')} this customer has bought.`,
+    message: `${formatCount(products.length, 'product')} bought before`,
     causes: listProductCauses(products, context),
   }),
   remark: (alert, remarks, context) => ({
-    message: 'Read before the visit.',
+    message: 'Read before the visit',
     causes: listTextCauses(remarks, context, 'remarks'),
   }),
 };

@@ -39,7 +39,7 @@ export default function OffRouteMatches({ searchText, onClearSearch, onOpenMenu 
               icon="search-outline"
               title="No customers match"
               message="None of your customers has that code, name or town."
-              actionLabel="Clear search"
+              actionLabel="Show the whole day"
               onAction={onClearSearch}
             />
           }

@@ -50,6 +50,7 @@ function DayButton({ date, dueCount, isSelected, isToday, onPress }) {
 export default function WeekStrip({ date, today, dueCounts = {}, onSelect }) {
   const offset = useSharedValue(0);
   const swipeGesture = usePanGesture({
+    testID: 'week-swipe',
     runOnJS: true,
     activeOffsetX: [-12, 12],
     onUpdate: ({ translationX }) => offset.set(translationX),

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import useFormatter from '../../hooks/useFormatter';
 import useToday from '../../hooks/useToday';
 import useVisitActions from '../../hooks/useVisitActions';
@@ -60,7 +61,7 @@ export default function NoSaleSheet({ customer, date, visit, onClose }) {
       }
     >
       <AppText variant="label">Why was there no sale?</AppText>
-      <Row wrap role="radiogroup" aria-label="Reason">
+      <Row wrap role="radiogroup" aria-label="Reason" style={styles.reasons}>
         {[...REASONS, OTHER_CHOICE].map((title) => (
           <Chip
             key={title}
@@ -87,3 +88,7 @@ export default function NoSaleSheet({ customer, date, visit, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  reasons: { rowGap: 2 },
+});
