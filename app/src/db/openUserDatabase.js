@@ -4,6 +4,7 @@ import { createViews } from './views';
 
 // `synchronous = FULL`: a saved order must also survive a power loss.
 const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA journal_size_limit = 8000000;

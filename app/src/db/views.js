@@ -64,8 +64,8 @@ const ITEM_VIEWS = `
   FROM receipts, jsonb_each(receipts.allocations) AS item;`;
 
 // A receipt counts in exactly one of three places: in `paid` once the ERP lists it as posted, else
-// in the outbox while it is there, else in the server's unpostedAllocations. A downloaded receipt
-// is never older than its debts, so its rejection overrides the debt's list.
+// in the outbox while it is there, else in the server's unpostedAllocations. Receipts download
+// after debts, so a downloaded rejection overrides the debt's list.
 const SERVER_UNPOSTED_SQL = `
   SELECT coalesce(sum(${buildItemDecimalSql('amount')}), 0)
   FROM jsonb_each(debts.unpostedAllocations) AS item

@@ -28,24 +28,19 @@ export function createSyncStore({ database, apiClient, services, token, ...callb
       if (!isOnline) throw new ApiError({ kind: 'offline' });
 
       set({ isRunning: true, isBackground, ...(!isBackground && { error: null, progress: {} }) });
-      const { user } = await synchronize({
+      await synchronize({
         database,
         apiClient,
         clock,
         signal,
         mode,
         includesUpload: !isAutomatic || (await isSendingAutomatically(database)),
+        onUser: callbacks.onUserChanged,
         onProgress(update) {
           if (!isBackground) set({ progress: { ...get().progress, ...update } });
         },
-      });
-      set({
-        syncState: await getSyncState(database),
-        isRunning: false,
-        error: null,
-        completedSyncCount: get().completedSyncCount + 1,
-      });
-      callbacks.onUserChanged(user);
+      }).finally(async () => set({ syncState: await getSyncState(database) }));
+      set({ isRunning: false, error: null, completedSyncCount: get().completedSyncCount + 1 });
     }
 
     function handleFailure(error, { mode }) {

@@ -1,29 +1,46 @@
 import { downloadChanges } from './download';
 import { uploadOutbox } from './upload';
 
-/**
- * Runs one sync: the upload if `includesUpload`, then the download. Returns the server's user
- * record. `onProgress` receives `{ upload }` or `{ download }`.
- */
-export async function synchronize({ mode, includesUpload, onProgress, ...context }) {
-  const onUploadProgress = (upload) => onProgress?.({ upload });
-  const onDownloadProgress = (download) => onProgress?.({ download });
+// After these failures the server is still reachable and accepts the token.
+const DOWNLOADABLE_ERROR_KINDS = ['server', 'refused'];
 
-  if (includesUpload) {
-    await uploadOutbox({ ...context, includesPending: true, onProgress: onUploadProgress });
+async function downloadAndRepair({ mode, onProgress, onUser, ...context }) {
+  let requeuedCount = 0;
+  async function runDownload(options) {
+    const result = await downloadChanges({ ...context, ...options });
+    requeuedCount += result.requeuedCount;
+    onUser?.(result.user);
+    return result;
   }
-  let result = await downloadChanges({ ...context, mode, onProgress: onDownloadProgress });
 
+  const { wasResumed } = await runDownload({
+    mode,
+    onProgress: (download) => onProgress?.({ download }),
+  });
   // A resumed download ends at the revision of its first page, which may be days old.
-  if (result.wasResumed) {
-    const { requeuedCount } = result;
-    result = await downloadChanges({ ...context, mode: 'diff' });
-    result.requeuedCount += requeuedCount;
-  }
+  if (wasResumed) await runDownload({ mode: 'diff' });
+
   // The seller already sent what the server lost, so sending it again needs no consent.
-  if (result.requeuedCount > 0) {
-    await uploadOutbox({ ...context, includesPending: false, onProgress: onUploadProgress });
-    result = await downloadChanges({ ...context, mode: 'diff' });
+  if (requeuedCount > 0) {
+    await uploadOutbox({ ...context, includesPending: false });
+    await runDownload({ mode: 'diff' });
   }
-  return { user: result.user };
+}
+
+/**
+ * Runs one sync: the upload if `includesUpload`, then the download. `onProgress` receives
+ * `{ upload }` or `{ download }`, and `onUser` the server's user record.
+ */
+export async function synchronize({ includesUpload, ...options }) {
+  try {
+    if (includesUpload) {
+      const onProgress = (upload) => options.onProgress?.({ upload });
+      await uploadOutbox({ ...options, includesPending: true, onProgress });
+    }
+  } catch (error) {
+    // An upload that keeps failing must not keep prices and debts from the phone.
+    if (DOWNLOADABLE_ERROR_KINDS.includes(error.kind)) await downloadAndRepair(options);
+    throw error;
+  }
+  await downloadAndRepair(options);
 }

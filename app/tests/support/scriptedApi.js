@@ -23,6 +23,13 @@ export function createFailure(kind, status) {
   return () => Promise.reject(new ApiError({ kind, status }));
 }
 
+/** A request implementation that gets no answer until its signal aborts it. */
+export function waitForAbort(request, { signal }) {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new ApiError({ kind: 'offline' })));
+  });
+}
+
 /** The sync methods of an API client as mocks. By default nothing has changed on the server. */
 export function createScriptedApi() {
   return {

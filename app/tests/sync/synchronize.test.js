@@ -84,6 +84,25 @@ test('pages that cannot be applied are not resumed', async () => {
   expect(listQueries()).toEqual([{ mode: 'full' }, { mode: 'full' }]);
 });
 
+test('a 5xx on the upload is reported after the download has run', async () => {
+  await saveRecord(database, { kind: 'order', record: buildOrder() });
+  apiClient.upload.mockImplementation(createFailure('server', 500));
+  queuePage({ productId: 'first' });
+
+  await expect(runSync({ includesUpload: true })).rejects.toMatchObject({ kind: 'server' });
+
+  expect(await listProductIds()).toEqual(['first']);
+});
+
+test('an upload without a connection starts no download', async () => {
+  await saveRecord(database, { kind: 'order', record: buildOrder() });
+  apiClient.checkHealth.mockImplementation(createFailure('offline'));
+
+  await expect(runSync({ includesUpload: true })).rejects.toMatchObject({ kind: 'offline' });
+
+  expect(listQueries()).toEqual([]);
+});
+
 describe('after a server restore', () => {
   const listUploadedRecords = () =>
     apiClient.upload.mock.calls.flatMap(([batch]) => Object.values(batch).flat());

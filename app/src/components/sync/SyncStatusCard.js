@@ -54,12 +54,16 @@ function findFailure({ isSyncing, isOffline, error }) {
   return error && (FAILURE_BY_KIND[error.kind] ?? SERVER_FAILURE);
 }
 
-function describeState({ isSyncing, lastSyncAt, pendingCount, isStale }, isFirstSync) {
+function describeState(status, isFirstSync) {
+  const { isSyncing, lastSyncAt, pendingCount, attentionCount, isStale } = status;
   if (isSyncing || !lastSyncAt) {
     return { title: lastSyncAt ? 'Syncing…' : 'Getting ready…', icon: 'sync', tone: 'primary' };
   }
   if (pendingCount > 0) {
     return { title: `${pendingCount} to send`, icon: 'cloud-upload-outline', tone: 'warning' };
+  }
+  if (attentionCount > 0) {
+    return { title: `${attentionCount} to fix`, icon: 'alert-circle-outline', tone: 'danger' };
   }
   if (isStale) return { title: 'Over a day old', icon: 'time-outline', tone: 'warning' };
   return {

@@ -35,7 +35,7 @@ async function replaceRows(transaction, table, insertRows) {
   for (const { sql } of indexes) await transaction.execute(sql);
 }
 
-async function writeStagedTable(transaction, table, { deletionCount }) {
+async function writeStagedTable(transaction, table, { deletionCount, isFull }) {
   const columns = await listColumns(transaction, table);
   if (deletionCount > 0) {
     const keyNames = joinColumnNames(columns.filter(({ isKey }) => isKey));
@@ -47,6 +47,7 @@ async function writeStagedTable(transaction, table, { deletionCount }) {
   await transaction.run(
     `INSERT OR REPLACE INTO ${table} SELECT * FROM staged_${table} ORDER BY rowid`,
   );
+  if (isFull && table !== 'customers') return;
   await markChangedCustomers(transaction, { table, columns, sourceSql: `staged_${table}` });
 }
 
@@ -67,7 +68,8 @@ async function writeTables(transaction, { header, stagedCounts }, previousHistor
   for (const [wireName, table] of Object.entries(TABLE_BY_WIRE_NAME)) {
     const counts = stagedCounts[wireName];
     if (!counts && !header.isFull) continue;
-    const writeRows = () => counts && writeStagedTable(transaction, table, counts);
+    const writeRows = () =>
+      counts && writeStagedTable(transaction, table, { ...counts, isFull: header.isFull });
     await (header.isFull ? replaceRows(transaction, table, writeRows) : writeRows());
     changedTables.add(table);
   }
