@@ -1,6 +1,7 @@
 """The connector for an ERP that implements docs/erp-http.md."""
 
 from collections.abc import Iterator
+from concurrent.futures import Future, ThreadPoolExecutor
 from functools import cache
 from http import HTTPStatus
 from ssl import SSLContext
@@ -84,25 +85,25 @@ class HttpConnector:
         )
 
     def fetch_changes(self, cursor: str) -> Iterator[ChangePage]:
-        requested_cursors = set()
-        while True:
-            requested_cursors.add(cursor)
-            content = self._request("GET", "changes", MAX_PAGE_BYTES, params={"cursor": cursor})
-            body = parse_body(ChangesBody, content, "GET /changes")
-            if body.has_more and body.cursor in requested_cursors:
-                raise ErpResponseError("GET /changes: hasMore is true but the cursor is repeated.")
-            yield ChangePage(
-                cursor=body.cursor,
-                tables=body.tables or {},
-                snapshot_tables=body.snapshot_tables or (),
-                deletions=body.deletions or {},
-                results=body.results or (),
-                company=body.company,
-                catalogue_version=body.catalogue_version,
-            )
-            if not body.has_more:
-                return
-            cursor = body.cursor
+        requested_cursors = {cursor}
+        # The ERP prepares the next page while the caller processes the current one.
+        with ThreadPoolExecutor(max_workers=1) as executor:
+            request: Future[bytes] | None = executor.submit(self._get_changes, cursor)
+            while request:
+                body = parse_body(ChangesBody, request.result(), "GET /changes")
+                if body.has_more and body.cursor in requested_cursors:
+                    raise ErpResponseError("GET /changes: hasMore is true; the cursor is repeated.")
+                requested_cursors.add(body.cursor)
+                request = executor.submit(self._get_changes, body.cursor) if body.has_more else None
+                yield ChangePage(
+                    cursor=body.cursor,
+                    tables=body.tables or {},
+                    snapshot_tables=body.snapshot_tables or (),
+                    deletions=body.deletions or {},
+                    results=body.results or (),
+                    company=body.company,
+                    catalogue_version=body.catalogue_version,
+                )
 
     def send_document(self, document: Document) -> None:
         body = {
@@ -129,6 +130,9 @@ class HttpConnector:
 
     def close(self) -> None:
         self.client.close()
+
+    def _get_changes(self, cursor: str) -> bytes:
+        return self._request("GET", "changes", MAX_PAGE_BYTES, params={"cursor": cursor})
 
     def _get_optional(self, path: str, max_bytes: int, **options: Any) -> bytes | None:
         try:
