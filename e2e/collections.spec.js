@@ -1,13 +1,18 @@
-import { expect, goOffline, goOnline, SCENARIO_CUSTOMERS, signIn, test } from './support';
 import {
+  expect,
   expectText,
+  goOffline,
+  goOnline,
   listFakeEvents,
   openCustomer,
   openMoreLink,
   openTab,
   pressButton,
+  SCENARIO_CUSTOMERS,
+  signIn,
   syncFromTab,
-} from './support/controls';
+  test,
+} from './support';
 
 const { twoDebts } = SCENARIO_CUSTOMERS;
 

@@ -1,5 +1,13 @@
-import { expect, goOffline, SCENARIO_CUSTOMERS, signIn, test } from './support';
-import { expectText, listFakeEvents, pressButton } from './support/controls';
+import {
+  expect,
+  expectText,
+  goOffline,
+  listFakeEvents,
+  pressButton,
+  SCENARIO_CUSTOMERS,
+  signIn,
+  test,
+} from './support';
 
 test.describe('without location permission', () => {
   test.use({ previewOptions: { location: { condition: 'denied' } } });

@@ -2,10 +2,14 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from './playwright.config';
 
-const VIEWPORTS = {
-  320: { width: 320, height: 640 },
-  390: { width: 390, height: 844 },
-  tablet: { width: 820, height: 1180 },
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const VARIANTS = {
+  320: { viewport: { width: 320, height: 640 } },
+  390: { viewport: PHONE_VIEWPORT },
+  tablet: { viewport: { width: 820, height: 1180 } },
+  dark: { viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
+  'large-text': { viewport: PHONE_VIEWPORT, textScale: 1.3 },
 };
 
 export default defineConfig({
@@ -13,8 +17,8 @@ export default defineConfig({
   testDir: './screenshots',
   testIgnore: [],
   timeout: 300_000,
-  projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({
+  projects: Object.entries(VARIANTS).map(([name, options]) => ({
     name,
-    use: { viewport, deviceScaleFactor: 2 },
+    use: { ...options, deviceScaleFactor: 2 },
   })),
 });

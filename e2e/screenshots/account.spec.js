@@ -1,15 +1,20 @@
-import { captureScreen, LOGINS, signIn, submitSignIn, test } from '../support';
-import { expectText, openTab, pressButton } from '../support/controls';
+import {
+  captureScreen,
+  LOGINS,
+  openTab,
+  pressButton,
+  signIn,
+  submitSignIn,
+  test,
+} from '../support';
 
 test('sign-in and password reset', async ({ page }) => {
   await submitSignIn(page, { ...LOGINS.marta, password: 'mistyped' });
-  await expectText(page, 'Check your e-mail and password.');
-  await captureScreen(page, 'sign-in-error');
+  await captureScreen(page, 'sign-in-error', 'Check your e-mail and password.');
   await pressButton(page, 'Forgot your password?');
   await captureScreen(page, 'password-reset');
   await pressButton(page, 'Send link');
-  await expectText(page, 'on its way');
-  await captureScreen(page, 'password-reset-sent');
+  await captureScreen(page, 'password-reset-sent', 'on its way');
 });
 
 test('More', async ({ page }) => {
@@ -17,8 +22,7 @@ test('More', async ({ page }) => {
   await openTab(page, 'More');
   await captureScreen(page, 'more');
   await pressButton(page, 'Sign out');
-  await expectText(page, 'Sign out?');
-  await captureScreen(page, 'more-sign-out');
+  await captureScreen(page, 'more-sign-out', 'Sign out?');
 });
 
 test('More for a manager', async ({ page }) => {

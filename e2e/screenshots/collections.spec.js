@@ -3,45 +3,37 @@ import {
   createDemoReceipt,
   EXTREME_CUSTOMER,
   LOGINS,
-  SCENARIO_CUSTOMERS,
-  signIn,
-  test,
-} from '../support';
-import {
-  expectText,
   openCustomer,
   openMoreLink,
   openTab,
   pressButton,
+  SCENARIO_CUSTOMERS,
   setQueryFault,
-} from '../support/controls';
+  signIn,
+  test,
+} from '../support';
 
 const { twoDebts, nearLimit, creditNote, proposal } = SCENARIO_CUSTOMERS;
-
-async function captureState(page, name, text) {
-  await expectText(page, text);
-  await captureScreen(page, name);
-}
 
 test('collection and receipt', async ({ page }) => {
   await signIn(page);
   await openCustomer(page, twoDebts);
   await pressButton(page, 'Collect');
   await page.getByLabel('Payment amount').fill('200');
-  await captureState(page, 'collection-overpayment', 'more than');
+  await captureScreen(page, 'collection-overpayment', 'more than');
   await page.getByLabel('Payment amount').fill('120');
-  await captureState(page, 'collection', '€30.00 left');
+  await captureScreen(page, 'collection', '€30.00 left');
   await pressButton(page, 'Add another payment');
   await page.getByRole('radio', { name: 'Cheque' }).last().click();
-  await captureState(page, 'collection-two-payments', 'Cheque number');
+  await captureScreen(page, 'collection-two-payments', 'Cheque number');
   await pressButton(page, /^Confirm/);
-  await captureState(page, 'receipt-pending', 'Pending');
+  await captureScreen(page, 'receipt-pending', 'Pending');
   await pressButton(page, 'Share PDF');
   await page.frameLocator('iframe').getByText('Total received').waitFor();
   await captureScreen(page, 'receipt-document');
   await pressButton(page, 'Close document');
   await pressButton(page, 'Delete receipt');
-  await captureState(page, 'receipt-void', 'Void this receipt');
+  await captureScreen(page, 'receipt-void', 'Void this receipt');
 });
 
 test('debts and invoice', async ({ page }) => {
@@ -53,39 +45,39 @@ test('debts and invoice', async ({ page }) => {
   ]) {
     await openCustomer(page, customer);
     await openTab(page, 'Debts');
-    await captureState(page, name, text);
+    await captureScreen(page, name, text);
     if (customer !== nearLimit) await pressButton(page, 'Back');
   }
   await pressButton(page, /INV-/);
-  await captureState(page, 'invoice', 'Lines');
+  await captureScreen(page, 'invoice', 'Lines');
 });
 
 test('day summary and outstanding', async ({ page, api }) => {
   await api.upload({ receipts: [createDemoReceipt(), createDemoReceipt()] });
   await signIn(page);
   await openMoreLink(page, 'Day summary');
-  await captureState(page, 'day-summary', 'Collected');
+  await captureScreen(page, 'day-summary', 'Collected');
   await pressButton(page, /Rejected$/);
-  await captureState(page, 'receipt-rejected', 'Was meant for');
+  await captureScreen(page, 'receipt-rejected', 'Was meant for');
   await pressButton(page, 'Back');
   await pressButton(page, 'Previous day');
-  await captureState(page, 'day-summary-empty', 'Nothing collected');
+  await captureScreen(page, 'day-summary-empty', 'Nothing collected');
   await pressButton(page, 'Back');
   await setQueryFault(page, 'loading');
   await pressButton(page, 'Outstanding');
-  await captureState(page, 'outstanding-loading', 'Largest first');
+  await captureScreen(page, 'outstanding-loading', 'Largest first');
   await setQueryFault(page, 'error');
-  await captureState(page, 'outstanding-error', 'could not be loaded');
+  await captureScreen(page, 'outstanding-error', 'could not be loaded');
   await setQueryFault(page, null);
   await pressButton(page, 'Try again');
-  await captureState(page, 'outstanding', 'Open debt');
+  await captureScreen(page, 'outstanding', 'Open debt');
 });
 
 test('manager', async ({ page, api }) => {
   await api.upload({ receipts: [createDemoReceipt()] });
   await signIn(page, LOGINS.manager);
   await openMoreLink(page, 'Day summary');
-  await captureState(page, 'day-summary-manager', '1 receipt');
+  await captureScreen(page, 'day-summary-manager', '1 receipt');
 });
 
 test.describe('extreme content', () => {
@@ -94,12 +86,12 @@ test.describe('extreme content', () => {
   test('collection', async ({ page }) => {
     await signIn(page);
     await openMoreLink(page, 'Outstanding');
-    await captureState(page, 'outstanding-extreme', EXTREME_CUSTOMER.name);
+    await captureScreen(page, 'outstanding-extreme', EXTREME_CUSTOMER.name);
     await pressButton(page, EXTREME_CUSTOMER.name);
-    await captureState(page, 'debts-extreme', 'Ageing');
+    await captureScreen(page, 'debts-extreme', 'Ageing');
     await pressButton(page, 'Collect');
-    await captureState(page, 'collection-extreme', 'Left to pay');
+    await captureScreen(page, 'collection-extreme', 'Left to pay');
     await pressButton(page, /^Confirm/);
-    await captureState(page, 'receipt-extreme', 'Pending');
+    await captureScreen(page, 'receipt-extreme', 'Pending');
   });
 });

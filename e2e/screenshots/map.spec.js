@@ -1,11 +1,9 @@
-import { captureScreen, signIn, test } from '../support';
-import { expectText, pressButton } from '../support/controls';
+import { captureScreen, pressButton, signIn, test } from '../support';
 
 test('map', async ({ page }) => {
   await signIn(page);
   await pressButton(page, 'Plan route');
-  await expectText(page, 'in a straight line');
-  await captureScreen(page, 'map');
+  await captureScreen(page, 'map', 'in a straight line');
   await pressButton(page, 'Choose stops');
   await captureScreen(page, 'map-choose-stops');
   await pressButton(page, 'None');
@@ -19,7 +17,6 @@ test.describe('without location permission', () => {
   test('map', async ({ page }) => {
     await signIn(page);
     await pressButton(page, 'Plan route');
-    await expectText(page, 'Open settings');
-    await captureScreen(page, 'map-denied');
+    await captureScreen(page, 'map-denied', 'Open settings');
   });
 });

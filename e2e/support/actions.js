@@ -4,6 +4,8 @@ import { expect, test } from '@playwright/test';
 
 import { LOGINS } from '../../dev/fixtures';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+import { expectText } from './controls';
+import { listLayoutProblems } from './layoutAudit';
 
 const LOAD_TIMEOUT_MS = 90_000;
 
@@ -40,8 +42,16 @@ export const goOffline = (page) => page.context().setOffline(true);
 
 export const goOnline = (page) => page.context().setOffline(false);
 
-/** Writes screenshots/<project>/<name>.png once fonts and visible pictures have loaded. */
-export async function captureScreen(page, name) {
+/**
+ * Writes screenshots/<project>/<name>.png once `expectedText`, sheets, fonts and pictures are in
+ * place, and fails the test at its end if the layout audit finds a problem.
+ */
+export async function captureScreen(page, name, expectedText) {
+  if (expectedText) await expectText(page, expectedText);
+  // Reanimated moves a sheet in JavaScript, which `animations: 'disabled'` does not skip.
+  for (const sheet of await page.locator('[aria-modal=true]').all()) {
+    await expect(sheet).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+  }
   await page.evaluate(() => document.fonts.ready);
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
@@ -51,4 +61,5 @@ export async function captureScreen(page, name) {
     path: path.join(ROOT_DIRECTORY, 'screenshots', projectName, `${name}.png`),
     animations: 'disabled',
   });
+  expect.soft(await page.evaluate(listLayoutProblems), `layout of ${name}`).toEqual([]);
 }

@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { LOGINS, TEST_TODAY } from '../../dev/fixtures';
 import { openApiSession } from '../../dev/stack';
 import { createBackendPool } from './backends';
+import { scaleText } from './layoutAudit';
 
 const TEST_NOW = `${TEST_TODAY}T09:41:00Z`;
 const BACKEND_TIMEOUT_MS = 240_000;
@@ -17,6 +18,8 @@ export const test = base.extend({
   previewOptions: [{}, { option: true }],
   /** A pattern for the console errors and warnings that a test provokes on purpose. */
   expectedConsoleMessage: [null, { option: true }],
+  /** The phone's text-size setting; 1.3 is 130%. */
+  textScale: [1, { option: true }],
 
   backendPool: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
@@ -39,7 +42,7 @@ export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   baseURL: ({}, use) => use(process.env.E2E_PREVIEW_URL),
 
-  async page({ backend, page, previewOptions, expectedConsoleMessage }, use) {
+  async page({ backend, page, previewOptions, expectedConsoleMessage, textScale }, use) {
     const problems = [];
     page.on('console', (message) => {
       const isProblem = ['error', 'warning'].includes(message.type());
@@ -53,6 +56,7 @@ export const test = base.extend({
       },
       { apiBaseUrl: backend.apiUrl, ...previewOptions },
     );
+    if (textScale !== 1) await page.addInitScript(scaleText, textScale);
 
     await use(page);
 
