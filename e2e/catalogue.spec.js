@@ -56,7 +56,7 @@ test('the discounted-stock alert opens the catalogue on its products', async ({ 
   await openRouteCustomer(page, SCENARIO_CUSTOMERS.warned);
   await page.getByRole('tab', { name: 'Alerts' }).click();
 
-  await page.getByRole('button', { name: /Discounted stock|Clearance/ }).click();
+  await getButton(page, 'Open in catalogue').last().click();
 
   await expect(getButton(page, 'Remove filter Clearance only')).toBeVisible();
   await expect(page.getByRole('button', { name: clearance.name })).toBeVisible();

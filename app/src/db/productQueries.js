@@ -41,7 +41,8 @@ function buildSearchCondition({ text, customerId, filters }) {
   if (filters.isInStock) addCondition('stock > 0');
   if (filters.isBoughtBefore) {
     addCondition(
-      "id IN (SELECT productId FROM sale_history WHERE customerId = $customerId AND kind = 'sale')",
+      `id IN (SELECT productId FROM sale_history
+         WHERE customerId = $customerId AND kind = 'sale' AND qty > 0)`,
       { $customerId: customerId },
     );
   }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import BackHeader from '../components/BackHeader';
 import PdfCatalogue from '../components/catalogue/PdfCatalogue';
@@ -39,14 +39,12 @@ export default function CatalogueScreen({ route }) {
   const { customerId, draftId } = params;
   const { width, fontScale } = useWindowDimensions();
   const draftStore = useOpenDraft(draftId);
-  const listRef = useRef(null);
   const search = useProductSearch({
     customerId,
     initialText: params.text,
     initialFilters: getInitialFilters(params),
-    listRef,
   });
-  const { setFocusedIndex, isKeyboardVisible } = useFocusedRow(listRef);
+  const { setFocusedIndex, isKeyboardVisible } = useFocusedRow(search.listRef);
   const pdfCatalogue = usePdfCatalogue();
   const [view, setView] = useState('photos');
   const showsPhotos = view === 'photos';
@@ -85,7 +83,6 @@ export default function CatalogueScreen({ route }) {
       {showsPhotos ? (
         <PhotoGrid
           search={search}
-          listRef={listRef}
           customerId={customerId}
           draftId={draftId}
           draftStore={draftStore}

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import BackHeader from '../components/BackHeader';
 import ProductResults from '../components/catalogue/ProductResults';
 import ProductSearchBar from '../components/catalogue/ProductSearchBar';
@@ -15,9 +14,8 @@ import { formatCount } from '../utils/text';
 export default function ProductSearchScreen({ route, navigation }) {
   const { customerId, draftId } = route.params;
   const draftStore = useOpenDraft(draftId);
-  const listRef = useRef(null);
-  const search = useProductSearch({ customerId, listRef });
-  const { setFocusedIndex, isKeyboardVisible } = useFocusedRow(listRef);
+  const search = useProductSearch({ customerId });
+  const { setFocusedIndex, isKeyboardVisible } = useFocusedRow(search.listRef);
   const { text, filters, query } = search;
 
   const header = (
@@ -44,7 +42,6 @@ export default function ProductSearchScreen({ route, navigation }) {
       footer={!isKeyboardVisible && <DraftSummaryFooter draftStore={draftStore} />}
     >
       <ProductResults
-        ref={listRef}
         search={search}
         renderItem={({ item, index }) => (
           <ProductSearchRow

@@ -6,7 +6,7 @@ import ProductResults from './ProductResults';
 const MIN_COLUMN_WIDTH = 170;
 
 /** The result of `search` as photo tiles, in as many columns as fit. Other props go to each tile. */
-export default function PhotoGrid({ search, listRef, ...cardProps }) {
+export default function PhotoGrid({ search, ...cardProps }) {
   const { width } = useWindowDimensions();
   const columnCount = Math.max(
     2,
@@ -16,7 +16,6 @@ export default function PhotoGrid({ search, listRef, ...cardProps }) {
   return (
     <ProductResults
       key={columnCount}
-      ref={listRef}
       search={search}
       isRefreshable={!cardProps.draftStore}
       numColumns={columnCount}

@@ -28,6 +28,7 @@ export default function ProductResults({ search, ...listProps }) {
     <QueryContent query={search.query}>
       {({ products }) => (
         <List
+          ref={search.listRef}
           data={products}
           empty={emptyState}
           onEndReached={search.loadNextPage}
