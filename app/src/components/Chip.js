@@ -19,6 +19,7 @@ export default function Chip({
   icon,
   trailingIcon,
   isSelected,
+  isCompact,
   tone,
   onPress,
   style,
@@ -37,7 +38,7 @@ export default function Chip({
       {...props}
     >
       <View
-        style={[styles.pill, { backgroundColor: colors[background], borderColor: colors[border] }]}
+        style={[styles.pill, isCompact && styles.compactPill, { backgroundColor: colors[background], borderColor: colors[border] }]}
       >
         {icon && <Icon name={icon} size={17} color={foreground} />}
         <AppText variant="label" color={foreground} numberOfLines={1} style={styles.title}>
@@ -61,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: Radius.pill,
     borderWidth: 1,
   },
+  compactPill: { paddingHorizontal: 11 },
   title: { flexShrink: 1 },
 });

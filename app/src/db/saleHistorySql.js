@@ -1,4 +1,5 @@
 import { splitRange } from '../domain/reportPeriod';
+import { countDaysBetween } from '../utils/dates';
 import { Scale } from '../utils/decimal';
 import { buildGroupConditionSql, sumBuckets } from './reportSql';
 
@@ -10,7 +11,7 @@ const INDEX_BY_KEY_COLUMN = {
 };
 const KIND_LITERALS = { sale: "'sale'", storage: "'storage'", packaging: "'packaging'" };
 
-export const KEY_COLUMN_BY_DIMENSION = {
+const KEY_COLUMN_BY_DIMENSION = {
   customer: 'customerId',
   item: 'productId',
   group: 'productId',
@@ -26,17 +27,35 @@ export const FIGURE_SCALES = {
   discount: Scale.amount,
 };
 
-/**
- * Returns an aggregate expression per figure, over the rows that `filterSql` admits. SQLite
- * computes a repeated aggregate once. Tax is only ever invoiced on the net amount.
- */
+/** Returns the history columns that add up to each figure. Tax is only invoiced on the net amount. */
+function getFigureColumns(includesTax) {
+  const sale = includesTax ? ['net', 'tax'] : ['net'];
+  return {
+    qty: ['qty'],
+    net: ['net'],
+    sale,
+    statistical: [...sale, 'discount', 'promoAmount'],
+    promotion: ['promoAmount'],
+    discount: ['discount'],
+  };
+}
+
+/** The sum is NULL when `filterSql` admits no row. */
+export const buildSumSql = (valueSql, filterSql) =>
+  `sum(${valueSql})${filterSql ? ` FILTER (WHERE ${filterSql})` : ''}`;
+
+/** Returns an expression per figure. They share their sums, which SQLite computes once. */
 export function buildFigureSums({ includesTax, filterSql }) {
-  const filterClause = filterSql ? `FILTER (WHERE ${filterSql})` : '';
-  const sumColumn = (column) => `coalesce(sum(${column}) ${filterClause}, 0)`;
-  const [qty, net, discount, promotion] = ['qty', 'net', 'discount', 'promoAmount'].map(sumColumn);
-  const sale = includesTax ? `${net} + ${sumColumn('tax')}` : net;
-  const statistical = `${sale} + ${discount} + ${promotion}`;
-  return { qty, net, sale, statistical, promotion, discount };
+  const sumColumn = (column) => `coalesce(${buildSumSql(column, filterSql)}, 0)`;
+  const figures = Object.entries(getFigureColumns(includesTax));
+  return Object.fromEntries(
+    figures.map(([name, columns]) => [name, columns.map(sumColumn).join(' + ')]),
+  );
+}
+
+/** Returns one figure as a single sum, which is faster when no other figure is needed. */
+export function buildMeasureSum({ measure, includesTax, filterSql }) {
+  return `coalesce(${buildSumSql(getFigureColumns(includesTax)[measure].join(' + '), filterSql)}, 0)`;
 }
 
 /** Without table statistics the planner prefers a date range to the index that avoids a sort. */
@@ -50,11 +69,11 @@ function chooseIndex({ customerId, sellerCode, productId, groupId, kind }, keyCo
 
 /** Returns the FROM and WHERE clauses of the rows in `filter`, to be grouped by `keyColumn`. */
 function buildSourceSql(filter, keyColumn) {
-  const { customerId, sellerCode, productId, groupId, kind, previousRange } = filter;
+  const { customerId, sellerCode, productId, groupId, kind, range, previousRange } = filter;
+  const hasGap = previousRange && countDaysBetween(previousRange.to, range.from) > 1;
   const conditions = [
-    previousRange
-      ? 'date BETWEEN $previousFrom AND $to AND (date >= $from OR date <= $previousTo)'
-      : 'date BETWEEN $from AND $to',
+    `date BETWEEN ${previousRange ? '$previousFrom' : '$from'} AND $to`,
+    hasGap && '(date >= $from OR date <= $previousTo)',
     // A literal, because a partial index is chosen before parameters are bound.
     `kind = ${KIND_LITERALS[kind]}`,
     customerId && 'customerId = $customerId',
@@ -95,7 +114,7 @@ export async function getHistoryTrend(database, { filter, measure, includesTax }
   const { range, previousRange } = filter;
   const currentBuckets = splitRange(range);
   const previousBuckets = previousRange ? splitRange(previousRange, range) : [];
-  const sums = { amount: buildFigureSums({ includesTax })[measure] };
+  const sums = { amount: buildMeasureSum({ measure, includesTax }) };
   const totalsSql = buildHistoryTotalsSql({ filter, dimension: 'date', sums });
   const buckets = await sumBuckets(database, {
     dailySql: `SELECT id AS date, amount FROM (${totalsSql})`,

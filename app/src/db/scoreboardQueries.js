@@ -4,6 +4,8 @@ import {
   bindHistoryFilter,
   buildFigureSums,
   buildHistoryTotalsSql,
+  buildMeasureSum,
+  buildSumSql,
   FIGURE_SCALES,
   getHistoryTrend,
 } from './saleHistorySql';
@@ -17,12 +19,13 @@ import {
 export async function getScoreboard(database, request) {
   const { dimension, measure, range, previousRange, sellerCode, includesTax, rowLimit } = request;
   const filter = { kind: 'sale', range, previousRange, sellerCode };
-  const figures = buildFigureSums({ includesTax, filterSql: previousRange && 'date >= $from' });
-  const isCurrent = 'max(date) >= $from';
+  const filterSql = previousRange && 'date >= $from';
+  const figures = buildFigureSums({ includesTax, filterSql });
+  const isCurrent = `${buildSumSql('net', filterSql)} IS NOT NULL`;
   const sums = { ...figures, amount: figures[measure], isCurrent };
   const scales = { ...FIGURE_SCALES, amount: Scale.amount };
   if (previousRange) {
-    sums.previousAmount = buildFigureSums({ includesTax, filterSql: 'date < $from' })[measure];
+    sums.previousAmount = buildMeasureSum({ measure, includesTax, filterSql: 'date < $from' });
     scales.previousAmount = Scale.amount;
   }
 

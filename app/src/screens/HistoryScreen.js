@@ -11,6 +11,7 @@ import useLocalQuery from '../hooks/useLocalQuery';
 import useRangeFormatter from '../hooks/useRangeFormatter';
 import useReportPeriod from '../hooks/useReportPeriod';
 import useSellerFilter from '../hooks/useSellerFilter';
+import { joinDetails } from '../utils/text';
 
 /** Params: `{ customerId?, productId?, groupId?, period?, kind? }`. */
 export default function HistoryScreen({ route, navigation }) {
@@ -26,7 +27,7 @@ export default function HistoryScreen({ route, navigation }) {
   const header = (
     <ReportHeader
       title={productScopeName ?? customerName ?? 'History'}
-      subtitle={formatRange(reportPeriod.range)}
+      subtitle={joinDetails('History', formatRange(reportPeriod.range))}
       action={<ReportOptionsButton />}
       hasSellerFilter={!customerId}
     >

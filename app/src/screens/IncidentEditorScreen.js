@@ -16,6 +16,12 @@ function findObstacle({ incident, orders }, incidentId) {
       message: 'It has been sent or discarded. Add a remark to tell the office more.',
     };
   }
+  if (incident && orders[0]?.id !== incident.orderId) {
+    return {
+      title: 'Its order is no longer valid',
+      message: 'The office rejected or removed the order. Discard the incident, or add a remark.',
+    };
+  }
   if (orders.length > 0) return null;
   return {
     title: 'No sent orders',

@@ -52,14 +52,13 @@ export default function IncidentsScreen() {
       subtitle={isOpenOnly ? 'Open, of any date' : formatRange(range)}
     >
       <PeriodPicker {...reportPeriod} isInactive={isOpenOnly}>
-        <Chip title="Open" isSelected={isOpenOnly} onPress={() => setIsOpenOnly(true)} />
+        <Chip isCompact title="Open" isSelected={isOpenOnly} onPress={() => setIsOpenOnly(true)} />
       </PeriodPicker>
       <SegmentedControl
         label="List"
         options={SECTION_OPTIONS}
         value={section}
         onChange={setSection}
-        style={{ marginTop: 4 }}
       />
     </ReportHeader>
   );

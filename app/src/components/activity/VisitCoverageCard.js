@@ -20,7 +20,7 @@ import Touchable from '../Touchable';
 const COLLAPSED_SELLER_COUNT = 4;
 const NO_VISITS = { dueCount: 0, visitedCount: 0, orderedCount: 0 };
 const COUNTS = [
-  { field: 'dueCount', name: 'due', color: 'neutralTint' },
+  { field: 'dueCount', name: 'due', color: 'border' },
   { field: 'visitedCount', name: 'visited', color: 'series2' },
   { field: 'orderedCount', name: 'ordered', color: 'series1' },
 ];
@@ -45,7 +45,7 @@ function SellerCoverage({ name, coverage, onPress }) {
           {coverage.dueCount > 0 ? formatPercent(getPercentage('visitedCount'), 0) : '–'}
         </AppText>
       </Row>
-      <View style={[styles.track, { backgroundColor: colors.neutralTint }]}>
+      <View style={[styles.track, { backgroundColor: colors.border }]}>
         {COUNTS.map(({ field, color }) => (
           <View
             key={field}

@@ -17,6 +17,7 @@ import {
   listPointValues,
   PLOT_BOTTOM,
   PLOT_TOP,
+  PREVIOUS_BAR_OPACITY,
 } from './chartLayout';
 import ChartText from './ChartText';
 import ChartTooltip from './ChartTooltip';
@@ -37,14 +38,21 @@ function listScaleValues(points) {
   return [Math.min(...allValues), namedMaximum * OTHER_HEADROOM_RATIO];
 }
 
-function Bar({ value, x, width, scale, fill }) {
+function Bar({ value, x, width, scale, ...fillProps }) {
   const colors = useColors();
   const top = scale(Math.max(value, 0));
   const height = scale(Math.min(value, 0)) - top;
   const breakY = PLOT_TOP + 14;
   return (
     <>
-      <Rect x={x} y={top} width={width} height={height} rx={Math.min(4, width / 3)} fill={fill} />
+      <Rect
+        x={x}
+        y={top}
+        width={width}
+        height={height}
+        rx={Math.min(4, width / 3)}
+        {...fillProps}
+      />
       {value > scale.domain()[1] && (
         <Line
           x1={x - 1}
@@ -60,8 +68,8 @@ function Bar({ value, x, width, scale, fill }) {
 }
 
 /**
- * Draws `points`, each `{ name, axisLabel, amount, previousAmount?, isOther? }`. Categories all
- * get a name and a value; a `isTimeSeries` chart gets a date axis.
+ * Draws `points`, each `{ name, axisLabel, amount, previousAmount?, isOther? }`. The horizontal
+ * axis names every category, or a few dates when `isTimeSeries`.
  */
 export default function BarChart({ points, isTimeSeries, summary }) {
   const colors = useColors();
@@ -70,6 +78,9 @@ export default function BarChart({ points, isTimeSeries, summary }) {
   const { scale, ticks } = createValueScale(listScaleValues(points));
   const touchedPoint = points[touchedIndex];
   const seriesCount = points.some(hasPreviousAmount) ? 2 : 1;
+  // Paired bars leave no room for a label, but a bar that is cut off needs one.
+  const hasValueLabel = (value) =>
+    !isTimeSeries && (seriesCount === 1 || value > scale.domain()[1]);
   const createXScale = (width) => scaleBand(points.keys(), [AXIS_WIDTH, width]);
 
   function selectPoint({ x, width }) {
@@ -94,14 +105,15 @@ export default function BarChart({ points, isTimeSeries, summary }) {
               value={Number(point.previousAmount)}
               x={left + barWidth}
               fill={colors.seriesMuted}
+              fillOpacity={PREVIOUS_BAR_OPACITY}
               {...barProps}
             />
           )}
-          {!isTimeSeries && (
+          {hasValueLabel(value) && (
             <ChartText
               isStrong
-              x={getX(index)}
-              y={scale(Math.max(0, ...listPointValues([point]))) - 5}
+              x={left + barWidth / 2}
+              y={scale(Math.max(value, 0)) - 5}
               textAnchor="middle"
             >
               {formatCompactNumber(value, formatNumber)}
@@ -149,5 +161,11 @@ export default function BarChart({ points, isTimeSeries, summary }) {
 
 const styles = StyleSheet.create({
   categories: { flexDirection: 'row', marginLeft: AXIS_WIDTH },
-  category: { flex: 1, fontSize: AXIS_FONT_SIZE - 1, lineHeight: 13, letterSpacing: -0.2 },
+  category: {
+    flex: 1,
+    paddingHorizontal: 1,
+    fontSize: AXIS_FONT_SIZE - 1,
+    lineHeight: 13,
+    letterSpacing: -0.2,
+  },
 });

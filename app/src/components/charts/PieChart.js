@@ -100,7 +100,7 @@ export default function PieChart({ points, summary }) {
               {point.name}
             </AppText>
             <AppText isNumeric variant="captionStrong" color="textSecondary">
-              {formatPercent(point.percentage, 0)}
+              {formatPercent(point.percentage, Number(point.percentage) < 1 ? 1 : 0)}
             </AppText>
           </Row>
         ))}

@@ -5,6 +5,7 @@ import { Spacing } from '../../constants/theme';
 import useColors from '../../hooks/useColors';
 import AppText from '../AppText';
 import Row from '../Row';
+import { PREVIOUS_BAR_OPACITY } from './chartLayout';
 
 /** Names the current series and, when there is one, the previous series. */
 export default function SeriesLegend({ currentName, previousName, isLine }) {
@@ -14,14 +15,14 @@ export default function SeriesLegend({ currentName, previousName, isLine }) {
     {
       name: previousName,
       stroke: colors.seriesMuted,
-      strokeDasharray: isLine ? [4, 2] : undefined,
+      ...(isLine ? { strokeDasharray: [4, 2] } : { strokeOpacity: PREVIOUS_BAR_OPACITY }),
     },
   ].filter(({ name }) => name);
 
   return (
-    <Row wrap gap="xs" style={styles.legend}>
+    <Row wrap gap="none">
       {series.map(({ name, ...stroke }) => (
-        <Row key={name} gap="xs">
+        <Row key={name} gap="xs" style={styles.series}>
           <Svg width={isLine ? 16 : 10} height={8}>
             <Line
               x1={0}
@@ -42,5 +43,5 @@ export default function SeriesLegend({ currentName, previousName, isLine }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: Spacing.md },
+  series: { marginRight: Spacing.md, marginTop: 2 },
 });

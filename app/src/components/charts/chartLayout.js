@@ -4,6 +4,7 @@ export const PLOT_TOP = 16;
 export const PLOT_BOTTOM = 140;
 export const AXIS_WIDTH = 38;
 export const AXIS_FONT_SIZE = 11;
+export const PREVIOUS_BAR_OPACITY = 0.6;
 
 const TICK_COUNT = 3;
 const MAX_DATE_LABELS = 4;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getHistory } from '../../db/historyQueries';
 import { createCustomPeriod } from '../../domain/reportPeriod';
+import useColors from '../../hooks/useColors';
 import useFormatter from '../../hooks/useFormatter';
 import usePagedQuery from '../../hooks/usePagedQuery';
 import useReportFilters from '../../hooks/useReportFilters';
@@ -44,6 +45,7 @@ export default function HistoryReport({
   controls,
 }) {
   const navigation = useNavigation();
+  const colors = useColors();
   const { formatMoney } = useFormatter();
   const { includesTax } = useReportFilters((state) => state.amountOptions);
   const dimensionOptions = listDimensionOptions(scope);
@@ -83,6 +85,7 @@ export default function HistoryReport({
               options={KIND_OPTIONS}
               value={kind}
               onChange={setKind}
+              style={{ backgroundColor: colors.border }}
             />
             <HistoryStartNotice range={range} />
             {rows.length > 0 && <HistorySummaryCard history={history} />}

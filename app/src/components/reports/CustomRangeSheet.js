@@ -5,12 +5,11 @@ import useFormatter from '../../hooks/useFormatter';
 import useToday from '../../hooks/useToday';
 import Banner from '../Banner';
 import Button from '../Button';
-import Chip from '../Chip';
 import DatePickerSheet from '../DatePickerSheet';
 import DividedList from '../DividedList';
 import ListRow from '../ListRow';
-import Row from '../Row';
 import Sheet from '../Sheet';
+import ChipGrid from './ChipGrid';
 
 const FIELD_TITLES = { from: 'From', to: 'To' };
 
@@ -49,15 +48,12 @@ export default function CustomRangeSheet({ initialRange, onApply, onClose }) {
         />
       }
     >
-      <Row wrap gap="xs">
-        {listRangeShortcuts(today).map((shortcut) => (
-          <Chip
-            key={shortcut.title}
-            title={shortcut.title}
-            onPress={() => applyRange(shortcut.range)}
-          />
-        ))}
-      </Row>
+      <ChipGrid
+        chips={listRangeShortcuts(today).map((shortcut) => ({
+          title: shortcut.title,
+          onPress: () => applyRange(shortcut.range),
+        }))}
+      />
       <DividedList>
         {Object.entries(FIELD_TITLES).map(([field, title]) => (
           <ListRow

@@ -25,12 +25,14 @@ export default function PeriodPicker({ period, range, setPeriod, isInactive, chi
         {PRESETS.map(({ preset, title }) => (
           <Chip
             key={preset}
+            isCompact
             title={title}
             isSelected={preset === selectedPreset}
             onPress={() => setPeriod({ preset })}
           />
         ))}
         <Chip
+          isCompact
           title="Custom"
           isSelected={selectedPreset === 'custom'}
           onPress={() => setIsPickingRange(true)}

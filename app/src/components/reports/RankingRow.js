@@ -15,6 +15,7 @@ export default function RankingRow({
   fraction,
   isHeading,
   onPress,
+  children,
 }) {
   const variant = isHeading ? 'subheading' : 'label';
   const Container = onPress ? Touchable : View;
@@ -44,6 +45,7 @@ export default function RankingRow({
           <ProgressBar fraction={fraction} height={4} />
         </View>
       )}
+      {children}
     </Container>
   );
 }

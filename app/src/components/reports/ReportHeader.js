@@ -25,7 +25,7 @@ export default function ReportHeader({
   const showsSellerFilter = useSession().isManager && hasSellerFilter;
 
   return (
-    <Column>
+    <Column gap="xs">
       {isTab ? (
         <TabHeader title={title} />
       ) : (

@@ -7,7 +7,7 @@ export default function SellerScopeNote({ sellerCode }) {
   if (!sellerCode) return null;
   return (
     <AppText variant="caption" color="textSecondary">
-      Sales to the current customers of {getSellerName(sellerCode)}, whoever made them.
+      Counts the current customers of {getSellerName(sellerCode)}.
     </AppText>
   );
 }

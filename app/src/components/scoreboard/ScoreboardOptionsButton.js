@@ -1,8 +1,7 @@
 import AppText from '../AppText';
-import Chip from '../Chip';
 import Column from '../Column';
+import ChipGrid from '../reports/ChipGrid';
 import ReportOptionsButton from '../reports/ReportOptionsButton';
-import Row from '../Row';
 import Toggle from '../Toggle';
 import { MEASURES } from './measures';
 
@@ -11,16 +10,15 @@ export default function ScoreboardOptionsButton({ measure, isCompared, onChange 
     <ReportOptionsButton>
       <Column gap="xs">
         <AppText variant="bodyStrong">Rank and chart by</AppText>
-        <Row wrap gap="xs" role="radiogroup" aria-label="Rank and chart by">
-          {Object.entries(MEASURES).map(([key, { title }]) => (
-            <Chip
-              key={key}
-              title={title}
-              isSelected={key === measure}
-              onPress={() => onChange({ measure: key })}
-            />
-          ))}
-        </Row>
+        <ChipGrid
+          role="radiogroup"
+          aria-label="Rank and chart by"
+          chips={Object.entries(MEASURES).map(([key, { title }]) => ({
+            title,
+            isSelected: key === measure,
+            onPress: () => onChange({ measure: key }),
+          }))}
+        />
         <AppText variant="detail" color="textSecondary">
           Statistical is the value at list price: sales plus promotions and discounts.
         </AppText>

@@ -42,7 +42,7 @@ export default function ScoreboardSummaryCard({ scoreboard, preset, view, onChan
     <Card>
       <SummaryHeadline
         name={isTaxed ? describeTax(title, includesTax) : title}
-        value={formatAmount(totals.amount)}
+        value={formatWholeMoney(totals.amount)}
       >
         <SegmentedControl
           label="View"
