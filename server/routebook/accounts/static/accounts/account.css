@@ -29,7 +29,7 @@ main {
 header {
   display: flex;
   align-items: center;
-  gap: 12px;
+  gap: 4px;
   padding: 48px 0 32px;
   color: #fff;
   font-size: 26px;
