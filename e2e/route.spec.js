@@ -5,6 +5,7 @@ import {
   goOnline,
   SCENARIO_CUSTOMERS,
   signIn,
+  syncFromTab,
   test,
 } from './support';
 
@@ -12,13 +13,6 @@ const { nearLimit, twoDebts, missedVisit, dormant } = SCENARIO_CUSTOMERS;
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getVisitOptions = (page, { name }) => getButton(page, `Visit options for ${name}`);
-
-async function sendPendingWork(page, pendingCount) {
-  await page.getByRole('button', { name: `Sync status: ${pendingCount} to send` }).click();
-  await getButton(page, 'Changes only').click();
-  await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
-  await getButton(page, 'Back').click();
-}
 
 async function openRemarks(page) {
   await page.getByText(twoDebts.name, { exact: true }).click();
@@ -71,7 +65,7 @@ test('acceptance check 12: editing and deleting a remark updates the list and th
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('Ask for Luis')).toBeVisible();
   await getButton(page, 'Back').click();
-  await sendPendingWork(page, 1);
+  await syncFromTab(page);
   expect(await downloadRemark()).toMatchObject({ text: 'Ask for Luis', deleted: false });
 
   await openRemarks(page);
@@ -79,7 +73,7 @@ test('acceptance check 12: editing and deleting a remark updates the list and th
   await getButton(page, 'Delete').click();
   await expect(page.getByText('No remarks yet')).toBeVisible();
   await getButton(page, 'Back').click();
-  await sendPendingWork(page, 1);
+  await syncFromTab(page);
   expect(await downloadRemark()).toMatchObject({ deleted: true });
 });
 
@@ -95,7 +89,7 @@ test('visits recorded offline reach the server', async ({ page, api }) => {
   await getButton(page, `Add ${missedVisit.name} to today`).click();
   await getButton(page, 'Close').click();
   await goOnline(page);
-  await sendPendingWork(page, 2);
+  await syncFromTab(page);
 
   expect((await api.download()).tables.visits).toEqual(
     expect.arrayContaining([

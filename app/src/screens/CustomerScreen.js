@@ -44,7 +44,7 @@ export default function CustomerScreen({ navigation, route }) {
     {
       name: 'data',
       title: 'Data',
-      content: <CustomerDataTab customer={customer} includesSummary={isCompact} />,
+      content: <CustomerDataTab customer={customer} isCompact={isCompact} />,
     },
     {
       name: 'alerts',

@@ -81,6 +81,7 @@ describe('Alerts', () => {
     ['Returned cheque', { name: 'Customer', params: { tab: 'incidents' } }],
     ['6 sold, 4 delivered', { name: 'Incident', params: { incidentId: 'incident-1' } }],
     ['Last bought', { name: 'Product', params: { productId: 'product-1' } }],
+    ['Open in catalogue', { name: 'Catalogue', params: { filter: 'promotion' } }],
     ['Ask for Ana', { name: 'Customer', params: { tab: 'remarks' } }],
   ])('"%s" opens its cause', async (text, expectedRoute) => {
     const { navigationRef } = await renderCustomer({ tab: 'alerts', tables });

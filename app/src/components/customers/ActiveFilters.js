@@ -51,5 +51,5 @@ export default function ActiveFilters({ options, result, onRemove }) {
 const styles = StyleSheet.create({
   chips: { flex: 1 },
   content: { gap: Spacing.sm },
-  count: { maxWidth: '45%' },
+  count: { maxWidth: '52%' },
 });

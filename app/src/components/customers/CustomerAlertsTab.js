@@ -18,7 +18,7 @@ export default function CustomerAlertsTab({ customer, alerts, onSelectTab }) {
   const query = useLocalQuery(getAlertCauses, { customerId: customer.id, today });
   const context = { customer, formatter, today };
   const openTarget = ({ tab, screen, params }) =>
-    tab ? onSelectTab(tab) : navigation.push(screen, params);
+    tab ? onSelectTab(tab) : navigation.navigate(screen, params);
   return (
     <QueryContent query={query}>
       {(causesByType) => (

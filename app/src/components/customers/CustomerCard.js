@@ -36,7 +36,7 @@ export default function CustomerCard({
               text={customer.name}
               query={searchText}
               variant="bodyStrong"
-              numberOfLines={2}
+              numberOfLines={3}
               style={styles.name}
             />
             {Boolean(amount) && (
@@ -55,7 +55,6 @@ export default function CustomerCard({
             query={searchText}
             variant="detail"
             color="textSecondary"
-            style={onOpenMenu && styles.besideMenu}
           />
           {badges && (
             <Row wrap style={styles.badges}>

@@ -13,7 +13,8 @@ import CustomerSummary from './CustomerSummary';
 
 const NEXT_VISIT_COUNT = 3;
 
-export default function CustomerDataTab({ customer, includesSummary }) {
+/** `isCompact` adds what the compact header leaves out or shortens. */
+export default function CustomerDataTab({ customer, isCompact }) {
   const { isManager } = useSession();
   const { formatDate, formatMoney } = useFormatter();
   const today = useToday();
@@ -22,7 +23,7 @@ export default function CustomerDataTab({ customer, includesSummary }) {
   );
   return (
     <ScrollContent>
-      {includesSummary && (
+      {isCompact && (
         <Card>
           <CustomerSummary customer={customer} />
         </Card>
@@ -30,6 +31,7 @@ export default function CustomerDataTab({ customer, includesSummary }) {
       <CustomerVisitBanners customer={customer} />
       <CustomerOrdersCard customer={customer} />
       <Card title="Postal">
+        {isCompact && <DetailRow name="Name" value={customer.name} />}
         <DetailRow name="Address" value={formatAddress(customer)} />
         <DetailRow name="Phone" value={customer.phone} />
         <DetailRow name="E-mail" value={customer.email} />

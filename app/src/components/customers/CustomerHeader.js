@@ -11,6 +11,8 @@ import Divider from '../Divider';
 import IconButton from '../IconButton';
 import CustomerSummary from './CustomerSummary';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 function describeSchedule(customer, { formatWeekday }) {
   if (!getVisitCycle(customer)) return customer.plannedDates.length === 0 && 'No visit planned';
   return `${formatWeekday(customer.visitDay)}, ${describeFrequency(customer.frequencyWeeks).toLowerCase()}`;
@@ -41,8 +43,8 @@ export default function CustomerHeader({ customer, isCompact, onOpenMenu }) {
       <Column style={styles.title}>
         <AppText
           role="heading"
-          variant={customer.name.length > 24 ? 'heading' : 'title'}
-          numberOfLines={2}
+          variant={customer.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={3}
         >
           {customer.name}
         </AppText>

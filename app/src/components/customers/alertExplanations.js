@@ -7,6 +7,11 @@ import { formatCount, joinDetails } from '../../utils/text';
 
 const createTabLink = (title, tab) => ({ title, target: { tab } });
 
+const createCatalogueLink = ({ type }, { customer }) => ({
+  title: 'Open in catalogue',
+  target: { screen: 'Catalogue', params: { customerId: customer.id, filter: type } },
+});
+
 function listProductCauses(products, { customer, formatter, today }, getOffer) {
   return products.map((product) => ({
     id: product.id,
@@ -72,11 +77,13 @@ const EXPLAINERS = {
     title: 'On promotion',
     message: `${formatCount(products.length, 'product')} bought before`,
     causes: listProductCauses(products, context, ({ promo }) => promo),
+    link: createCatalogueLink(alert, context),
   }),
   clearance: (alert, products, context) => ({
     title: 'Discounted stock',
     message: `${formatCount(products.length, 'product')} bought before`,
     causes: listProductCauses(products, context),
+    link: createCatalogueLink(alert, context),
   }),
   remark: (alert, remarks, context) => ({
     message: 'Read before the visit',

@@ -15,13 +15,14 @@ import Touchable from '../Touchable';
 import RoutePickerSheet, { ALL_ROUTES_NAME } from './RoutePickerSheet';
 import WeekStrip from './WeekStrip';
 
-const MIN_WIDTH_FOR_LARGE_TITLE = 375;
+const MIN_WIDTH_FOR_FULL_HEADER = 360;
 
 /** The route, date and week of Route day. `routeDay` comes from useRouteDay. */
 export default function RouteDayHeader({ routeDay, onOpenPlan, onAddCustomer }) {
   const { date, today, route, routes, routeId, dueCounts, selectDate, selectRoute } = routeDay;
   const { formatDate } = useFormatter();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_HEADER;
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const routeName = route?.name ?? ALL_ROUTES_NAME;
@@ -69,8 +70,10 @@ export default function RouteDayHeader({ routeDay, onOpenPlan, onAddCustomer }) 
           </AppText>
           <Row gap="xs">
             <AppText
-              variant={width >= MIN_WIDTH_FOR_LARGE_TITLE ? 'title' : 'heading'}
+              variant={isNarrow ? 'heading' : 'title'}
               numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.7}
               style={styles.routeName}
             >
               {routeName}
@@ -83,7 +86,7 @@ export default function RouteDayHeader({ routeDay, onOpenPlan, onAddCustomer }) 
           label="Calendar"
           onPress={() => setOpenSheet('calendar')}
         />
-        <SyncPill />
+        <SyncPill isCompact={isNarrow} />
       </Row>
       <WeekStrip date={date} today={today} dueCounts={dueCounts} onSelect={selectDate} />
       {openSheet === 'route' && (
