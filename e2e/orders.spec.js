@@ -1,6 +1,8 @@
 import {
   expect,
   EXPECTED_PROPOSAL,
+  expectText,
+  getVisibleText,
   goOffline,
   goOnline,
   SCENARIO_CUSTOMERS,
@@ -23,8 +25,6 @@ const { proposal, nearLimit } = SCENARIO_CUSTOMERS;
 const { tenEuro, twoHundredWithTax, withdrawn } = SCENARIO_PRODUCTS;
 const ERP_TIMEOUT = { timeout: 45_000 };
 
-const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 const getOrderRow = (page, status) =>
   page.getByRole('button', { name: new RegExp(`lines?\\b.*${status}$`) });
 
@@ -32,7 +32,7 @@ const getOrderRow = (page, status) =>
 async function syncChanges(page) {
   await getSyncPill(page).click();
   await getButton(page, 'Changes only').click();
-  await expect(getVisibleText(page, '0 pending uploads')).toBeVisible();
+  await expectText(page, '0 pending uploads');
   await getButton(page, 'Back').click();
 }
 
@@ -60,7 +60,7 @@ test('acceptance check 5: 3 at 10.00 less 10% with 10% tax is net 27.00 and tax 
   await page.getByLabel('Discount in %').fill('10');
   await getButton(page, 'Done').click();
 
-  await expect(getVisibleText(page, 'Net €27.00 · Tax €2.70')).toBeVisible();
+  await expectText(page, 'Net €27.00 · Tax €2.70');
 });
 
 test('acceptance check 6: the risk bar is red with the current order and green without', async ({
@@ -72,11 +72,11 @@ test('acceptance check 6: the risk bar is red with the current order and green w
   await addProducts(page, [twoHundredWithTax]);
 
   await expect(toggle).toBeChecked();
-  await expect(getVisibleText(page, '€100.00 over the limit')).toBeVisible();
+  await expectText(page, '€100.00 over the limit');
   await expect(bar).toHaveCSS('background-color', 'rgb(185, 28, 28)');
 
   await toggle.click();
-  await expect(getVisibleText(page, '€100.00 available')).toBeVisible();
+  await expectText(page, '€100.00 available');
   await expect(bar).toHaveCSS('background-color', 'rgb(4, 120, 87)');
 });
 
@@ -105,11 +105,11 @@ test('acceptance check 9: "Changes only" makes the order Sent, then Accepted wit
   await syncChanges(page);
   await openRouteCustomer(page, proposal);
   await getOrderRow(page, 'Sent').click();
-  await expect(getVisibleText(page, 'Waiting for the ERP’s answer.')).toBeVisible();
+  await expectText(page, 'Waiting for the ERP’s answer.');
   backend.erp.releaseReplies();
 
-  await expect(getVisibleText(page, 'Accepted')).toBeVisible(ERP_TIMEOUT);
-  await expect(getVisibleText(page, 'ERP number SO-50001')).toBeVisible();
+  await expect(getVisibleText(page, /^Accepted$/)).toBeVisible(ERP_TIMEOUT);
+  await expectText(page, 'ERP number SO-50001');
 });
 
 test('a rejected order is edited, sent again and accepted once', async ({ page, backend }) => {
@@ -121,12 +121,12 @@ test('a rejected order is edited, sent again and accepted once', async ({ page, 
   await syncChanges(page);
   await openRouteCustomer(page, proposal);
   await getOrderRow(page, 'Rejected').click(ERP_TIMEOUT);
-  await expect(getVisibleText(page, `${withdrawn.name} is no longer sold.`)).toBeVisible();
+  await expectText(page, `${withdrawn.name} is no longer sold.`);
 
   await getButton(page, 'Edit order').click();
   await chooseLineOption(page, withdrawn, 'Remove line');
   await getButton(page, 'Save').click();
-  await expect(getVisibleText(page, 'Ready to send')).toBeVisible();
+  await expectText(page, 'Ready to send');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await syncChanges(page);

@@ -1,6 +1,15 @@
-import { expect, goOffline, goOnline, LOGINS, SCENARIO_PRODUCTS, signIn, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  goOffline,
+  goOnline,
+  LOGINS,
+  SCENARIO_PRODUCTS,
+  setQueryFault,
+  signIn,
+  test,
+} from '../support';
 import { getButton, openCatalogueProduct } from '../support/orderActions';
-import { captureQueryFault, captureState, setQueryFault } from '../support/screenStates';
 
 async function openCatalogue(page) {
   await signIn(page);
@@ -10,48 +19,48 @@ async function openCatalogue(page) {
 test('photo catalogue and product sheet', async ({ page, backend }) => {
   await openCatalogue(page);
   await expect(page.getByTestId('product-photo').nth(3)).toBeVisible();
-  await captureState(page, 'catalogue', 'Dairy');
+  await captureScreen(page, 'catalogue', 'Dairy');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await captureState(page, 'catalogue-dark', 'Dairy');
+  await captureScreen(page, 'catalogue-dark', 'Dairy');
   await page.emulateMedia({ colorScheme: 'light' });
   await page.getByRole('searchbox', { name: 'Search products' }).fill('zzz');
-  await captureState(page, 'catalogue-no-results', 'No products match');
+  await captureScreen(page, 'catalogue-no-results', 'No products match');
   await openCatalogueProduct(page, SCENARIO_PRODUCTS.promoted);
   await getButton(page, 'Live stock').click();
-  await captureState(page, 'product', 'Live from the ERP');
+  await captureScreen(page, 'product', 'Live from the ERP');
   backend.erp.setDown(true);
   await getButton(page, 'Live stock').click();
   await page.getByText('Logistics').scrollIntoViewIfNeeded();
-  await captureState(page, 'product-erp-unavailable', 'The ERP is not answering');
+  await captureScreen(page, 'product-erp-unavailable', 'The ERP is not answering');
 });
 
 test('photo placeholders', async ({ page, backend }) => {
   await page.route(`${backend.apiUrl}/photos/**`, (route) => route.abort());
   await openCatalogue(page);
-  await captureState(page, 'catalogue-placeholders', 'Acorn-fed ham');
+  await captureScreen(page, 'catalogue-placeholders', 'Acorn-fed ham');
 });
 
 test('PDF catalogue', async ({ page, backend }) => {
   await openCatalogue(page);
   await page.getByRole('radio', { name: 'PDF' }).click();
-  await captureState(page, 'catalogue-pdf-empty', 'Company catalogue');
+  await captureScreen(page, 'catalogue-pdf-empty', 'Company catalogue');
   await goOffline(page);
   await getButton(page, 'Download catalogue').click();
-  await captureState(page, 'catalogue-pdf-offline', 'Needs connection');
+  await captureScreen(page, 'catalogue-pdf-offline', 'Needs connection');
   await goOnline(page);
   const heldRequest = Promise.withResolvers();
   await page.route(`${backend.apiUrl}/catalogue.pdf`, heldRequest.resolve);
   await getButton(page, 'Try again').click();
-  await captureState(page, 'catalogue-pdf-downloading', 'Downloading');
+  await captureScreen(page, 'catalogue-pdf-downloading', 'Downloading');
   await (await heldRequest.promise).continue();
-  await captureState(page, 'catalogue-pdf', 'Saved on this phone');
+  await captureScreen(page, 'catalogue-pdf', 'Saved on this phone');
 });
 
 test('catalogue as a manager', async ({ page }) => {
   await signIn(page, LOGINS.manager);
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Catalogue' }).click();
-  await captureState(page, 'catalogue-manager', 'Acorn-fed ham');
+  await captureScreen(page, 'catalogue-manager', 'Acorn-fed ham');
 });
 
 for (const fault of ['loading', 'error']) {
@@ -59,6 +68,11 @@ for (const fault of ['loading', 'error']) {
     await signIn(page);
     await setQueryFault(page, fault);
     await page.getByRole('tab', { name: 'Catalogue' }).click();
-    await captureQueryFault(page, 'catalogue', fault);
+    await expect(page.getByRole('radio', { name: 'PDF' })).toBeVisible();
+    await captureScreen(
+      page,
+      `catalogue-${fault}`,
+      fault === 'error' && 'This could not be loaded',
+    );
   });
 }

@@ -1,4 +1,5 @@
 import {
+  captureScreen,
   createDemoOrder,
   expect,
   EXTREME_CUSTOMER,
@@ -7,6 +8,7 @@ import {
   LOGINS,
   SCENARIO_CUSTOMERS,
   SCENARIO_PRODUCTS,
+  setQueryFault,
   signIn,
   test,
 } from '../support';
@@ -18,20 +20,19 @@ import {
   openRouteCustomer,
   startOrder,
 } from '../support/orderActions';
-import { captureQueryFault, captureState, setQueryFault } from '../support/screenStates';
 
 const { tenEuro, promoted, lowStock, withdrawn } = SCENARIO_PRODUCTS;
 
 test('order editor', async ({ page }) => {
   await signIn(page);
   await startOrder(page, SCENARIO_CUSTOMERS.nearLimit);
-  await captureState(page, 'order-editor-empty', 'No products yet');
+  await captureScreen(page, 'order-editor-empty', 'No products yet');
   await addProducts(page, [tenEuro, promoted, lowStock]);
   await getQuantityField(page, tenEuro).fill('3');
   await getQuantityField(page, lowStock).fill('2');
   await getQuantityField(page, promoted).fill('6');
   await getButton(page, `Unit of ${promoted.name}: Unit`).click();
-  await captureState(page, 'order-editor-unit', 'Sell by');
+  await captureScreen(page, 'order-editor-unit', 'Sell by');
   await page.getByRole('radio', { name: 'Pack of 24' }).click();
   await chooseLineOption(page, tenEuro, 'Price, discount and note');
   await page.getByLabel('Discount in %').fill('10');
@@ -39,53 +40,53 @@ test('order editor', async ({ page }) => {
   await chooseLineOption(page, promoted, 'Price, discount and note');
   await page.getByRole('radio', { name: 'Units' }).click();
   await page.getByLabel('Free packs').fill('1');
-  await captureState(page, 'order-editor-line', 'Free packs');
+  await captureScreen(page, 'order-editor-line', 'Free packs');
   await getButton(page, 'Done').click();
-  await captureState(page, 'order-editor', '1 free');
+  await captureScreen(page, 'order-editor', '1 free');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await captureState(page, 'order-editor-dark', '1 free');
+  await captureScreen(page, 'order-editor-dark', '1 free');
   await page.emulateMedia({ colorScheme: 'light' });
 
   await getButton(page, 'Save').click();
-  await captureState(page, 'order-editor-over-limit', 'Save anyway');
+  await captureScreen(page, 'order-editor-over-limit', 'Save anyway');
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Add a comment or delivery note').click();
   await page.getByLabel('Delivery note', { exact: true }).fill('Ring twice at the rear door.');
-  await captureState(page, 'order-editor-notes', 'Ring twice');
+  await captureScreen(page, 'order-editor-notes', 'Ring twice');
   await getButton(page, 'Done').click();
   await page.getByRole('switch', { name: 'Include current order' }).click();
   await getQuantityField(page, tenEuro).fill('3x');
-  await captureState(page, 'order-editor-invalid', 'Enter a number');
+  await captureScreen(page, 'order-editor-invalid', 'Enter a number');
   await getQuantityField(page, tenEuro).fill('3');
   await getButton(page, `Options for ${tenEuro.name}`).click();
-  await captureState(page, 'order-editor-menu', 'Remove line');
+  await captureScreen(page, 'order-editor-menu', 'Remove line');
   await getButton(page, 'Live stock').click();
-  await captureState(page, 'order-editor-live-stock', 'Live from the ERP');
+  await captureScreen(page, 'order-editor-live-stock', 'Live from the ERP');
   await goOffline(page);
   await getButton(page, 'Check again').click();
-  await captureState(page, 'order-editor-live-stock-offline', 'Needs connection');
+  await captureScreen(page, 'order-editor-live-stock-offline', 'Needs connection');
 });
 
 test('product search', async ({ page }) => {
   await signIn(page);
   await startOrder(page, SCENARIO_CUSTOMERS.proposal);
   await getButton(page, 'Proposal').click();
-  await captureState(page, 'order-editor-proposal', 'Only 1 left');
+  await captureScreen(page, 'order-editor-proposal', 'Only 1 left');
   await getButton(page, 'Add products').click();
   await page.getByRole('searchbox', { name: 'Search products' }).fill('lager');
   await expect(page.getByRole('status')).toBeHidden({ timeout: 10_000 });
-  await captureState(page, 'product-search', '4 products');
+  await captureScreen(page, 'product-search', '4 products');
   await getButton(page, 'Filters').click();
   await page.getByRole('switch', { name: 'In stock only' }).click();
-  await captureState(page, 'product-search-filters', 'Show 4 products');
+  await captureScreen(page, 'product-search-filters', 'Show 4 products');
   await page.getByRole('dialog').getByRole('button', { name: /^Show/ }).click();
   await getButton(page, 'Show as photo catalogue').click();
-  await captureState(page, 'catalogue-order', '2 packs of 24');
+  await captureScreen(page, 'catalogue-order', '2 packs of 24');
   await page.getByRole('button', { name: promoted.name }).first().click();
-  await captureState(page, 'product-order', 'Rates and tax');
+  await captureScreen(page, 'product-order', 'Rates and tax');
   await getButton(page, 'Back').click();
   await page.getByRole('searchbox', { name: 'Search products' }).fill('zzz');
-  await captureState(page, 'product-search-no-results', 'No products match');
+  await captureScreen(page, 'product-search-no-results', 'No products match');
 });
 
 test('saved orders', async ({ page, api, backend }) => {
@@ -107,24 +108,24 @@ test('saved orders', async ({ page, api, backend }) => {
   await getButton(page, 'Save').click();
   await expect(page.getByText('Recent orders')).toBeVisible();
   await expect(page.getByRole('status')).toBeHidden({ timeout: 10_000 });
-  await captureState(page, 'customer-recent-orders', 'Recent orders');
+  await captureScreen(page, 'customer-recent-orders', 'Recent orders');
   await getButton(page, 'See all orders').click();
-  await captureState(page, 'customer-orders', 'Rejected');
+  await captureScreen(page, 'customer-orders', 'Rejected');
   for (const [name, text] of [
     ['ready', 'Ready'],
     ['rejected', 'Rejected'],
     ['accepted', '€31.20'],
   ]) {
     await page.getByRole('button', { name: text }).click();
-    await captureState(page, `order-${name}`, 'Ordered');
+    await captureScreen(page, `order-${name}`, 'Ordered');
     await getButton(page, 'Back').click();
   }
   await page.getByRole('button', { name: '€31.20' }).click();
   await page.getByRole('button', { name: tenEuro.name }).click();
-  await captureState(page, 'order-line-menu', 'Report incident');
+  await captureScreen(page, 'order-line-menu', 'Report incident');
   await getButton(page, 'Close').click();
   await getButton(page, 'Share as PDF').click();
-  await captureState(page, 'order-pdf', 'Close document');
+  await captureScreen(page, 'order-pdf', 'Close document');
 });
 
 test('order as a manager', async ({ page, api }) => {
@@ -133,7 +134,7 @@ test('order as a manager', async ({ page, api }) => {
   await page.getByRole('tab', { name: 'Customers' }).click();
   await openRouteCustomer(page, SCENARIO_CUSTOMERS.twoDebts);
   await page.getByRole('button', { name: '1 line' }).click();
-  await captureState(page, 'order-manager', 'Ordered');
+  await captureScreen(page, 'order-manager', 'Ordered');
 });
 
 for (const fault of ['loading', 'error']) {
@@ -143,7 +144,11 @@ for (const fault of ['loading', 'error']) {
     await expect(getButton(page, 'New order')).toBeVisible();
     await setQueryFault(page, fault);
     await getButton(page, 'New order').click();
-    await captureQueryFault(page, 'order-editor', fault);
+    await captureScreen(
+      page,
+      `order-editor-${fault}`,
+      fault === 'error' && 'This could not be loaded',
+    );
   });
 }
 
@@ -155,17 +160,17 @@ test.describe('with long names and large amounts', () => {
     await startOrder(page, EXTREME_CUSTOMER);
     await addProducts(page, [EXTREME_PRODUCT]);
     await getQuantityField(page, EXTREME_PRODUCT).fill('12');
-    await captureState(page, 'order-editor-extreme', 'over the limit');
+    await captureScreen(page, 'order-editor-extreme', 'over the limit');
     await chooseLineOption(page, EXTREME_PRODUCT, 'Photo catalogue');
     await page.getByRole('searchbox', { name: 'Search products' }).fill(EXTREME_PRODUCT.code);
-    await captureState(page, 'catalogue-extreme', '1 product');
+    await captureScreen(page, 'catalogue-extreme', '1 product');
     await page.getByRole('button', { name: EXTREME_PRODUCT.name }).first().click();
-    await captureState(page, 'product-extreme', 'Rates and tax');
+    await captureScreen(page, 'product-extreme', 'Rates and tax');
     await getButton(page, 'Back').click();
     await getButton(page, 'Done').click();
     await getButton(page, 'Save').click();
     await getButton(page, 'Save anyway').click();
     await page.getByRole('button', { name: 'Ready' }).click();
-    await captureState(page, 'order-extreme', 'Ordered');
+    await captureScreen(page, 'order-extreme', 'Ordered');
   });
 });

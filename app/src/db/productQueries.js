@@ -5,7 +5,7 @@ export const PRODUCT_PAGE_SIZE = 60;
 
 /** The columns that `toProduct` reads. `price` is the rate of $customerId, else the list price. */
 export const PRODUCT_COLUMNS_SQL = `
-  products.id, code, name, familyId, taxRate, unitsPerPack, packaging, stock, promo,
+  products.id, code, name, taxRate, unitsPerPack, packaging, stock, promo,
   discountedStock, isActive, photoUrl,
   coalesce(
     (SELECT rates.price FROM rates WHERE productId = products.id

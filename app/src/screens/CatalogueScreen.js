@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import BackHeader from '../components/BackHeader';
 import PdfCatalogue from '../components/catalogue/PdfCatalogue';
 import PhotoGrid from '../components/catalogue/PhotoGrid';
@@ -9,13 +8,13 @@ import Screen from '../components/Screen';
 import SegmentedControl from '../components/SegmentedControl';
 import TabHeader from '../components/TabHeader';
 import useFocusedRow from '../hooks/useFocusedRow';
+import useIsNarrow from '../hooks/useIsNarrow';
 import useOpenDraft from '../hooks/useOpenDraft';
 import usePdfCatalogue from '../hooks/usePdfCatalogue';
 import useProductSearch from '../hooks/useProductSearch';
 import { formatCount } from '../utils/text';
 
 const ALERT_FILTER_KEYS = { promotion: 'isPromoted', clearance: 'isClearance' };
-const MIN_WIDTH_FOR_VIEW_TITLES = 360;
 
 function listViewOptions({ hasIcons }) {
   return [
@@ -37,7 +36,7 @@ function getInitialFilters({ filter, filters, customerId }) {
 export default function CatalogueScreen({ route }) {
   const { params = {} } = route;
   const { customerId, draftId } = params;
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const draftStore = useOpenDraft(draftId);
   const search = useProductSearch({
     customerId,
@@ -51,7 +50,7 @@ export default function CatalogueScreen({ route }) {
   const matchCount =
     showsPhotos && search.query.data && formatCount(search.query.data.matchCount, 'product');
 
-  const viewOptions = listViewOptions({ hasIcons: width / fontScale < MIN_WIDTH_FOR_VIEW_TITLES });
+  const viewOptions = listViewOptions({ hasIcons: isNarrow });
   const viewControl = (
     <SegmentedControl
       label="Catalogue format"

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { Size } from '../../constants/theme';
 import useFormatter from '../../hooks/useFormatter';
 import useLineActions from '../../hooks/useLineActions';
 import useProductLine from '../../hooks/useProductLine';
@@ -32,8 +34,19 @@ export default function CatalogueOrderControl({ product, draftStore, onFocus, on
           {formatQuantity(line, formatter)}
         </AppText>
       )}
-      <QuantityStepper line={line} lineActions={lineActions} onFocus={onFocus} onBlur={onBlur} />
+      <QuantityStepper
+        line={line}
+        lineActions={lineActions}
+        onFocus={onFocus}
+        onBlur={onBlur}
+        style={styles.stepper}
+      />
       <LineErrors line={line} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // In a narrow tile, the three targets and their border extend into the card's padding.
+  stepper: { alignSelf: 'center', width: '100%', minWidth: 3 * Size.touchTarget + 2 },
+});

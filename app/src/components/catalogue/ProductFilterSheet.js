@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme';
 import { formatCount } from '../../utils/text';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -16,7 +17,7 @@ function CategoryChips({ title, categories, selectedId = null, onChange }) {
       <AppText role="heading" variant="label" color="textSecondary">
         {title}
       </AppText>
-      <Row wrap role="radiogroup" aria-label={title} style={styles.chips}>
+      <Row wrap gap="none" role="radiogroup" aria-label={title} style={styles.chips}>
         {[{ id: null, name: 'All' }, ...categories].map(({ id, name }) => (
           <Chip key={id} title={name} isSelected={id === selectedId} onPress={() => onChange(id)} />
         ))}
@@ -70,5 +71,5 @@ export default function ProductFilterSheet({ search, categories, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { columnGap: Spacing.sm },
 });

@@ -4,6 +4,7 @@ import useFormatter from '../../hooks/useFormatter';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Badge from '../Badge';
+import Banner from '../Banner';
 import Card from '../Card';
 import Column from '../Column';
 import Row from '../Row';
@@ -22,15 +23,18 @@ export default function ProductOverviewCard({ product }) {
         <AppText variant="detail" color="textSecondary">
           {joinDetails(product.code, product.familyName, product.groupName)}
         </AppText>
-        <Row wrap style={styles.priceRow}>
+        <Row wrap gap="none" style={styles.priceRow}>
           <AppText variant="title">{formatPrice(product.price)}</AppText>
           <AppText variant="detail" color="textSecondary" style={styles.priceBasis}>
             per unit, before tax
           </AppText>
-          <OfferBadges promo={product.promo} isClearance={product.discountedStock} />
+          <OfferBadges isClearance={product.discountedStock} />
           {!product.isActive && <Badge tone="danger" icon="ban" text="No longer sold" />}
         </Row>
       </Column>
+      {Boolean(product.promo) && (
+        <Banner tone="promotion" icon="pricetag" message={`Promotion: ${product.promo}`} />
+      )}
     </Card>
   );
 }
@@ -38,6 +42,6 @@ export default function ProductOverviewCard({ product }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: Spacing.sm, paddingVertical: Spacing.sm },
   description: { paddingHorizontal: Spacing.sm, paddingVertical: Spacing.xs },
-  priceRow: { rowGap: Spacing.xs },
+  priceRow: { columnGap: Spacing.sm, rowGap: Spacing.xs },
   priceBasis: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { listProductCategories } from '../../db/productQueries';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import useLocalQuery from '../../hooks/useLocalQuery';
 import Button from '../Button';
 import Chip from '../Chip';
@@ -16,6 +17,7 @@ const NO_CATEGORIES = { families: [], groups: [] };
 export default function ProductSearchBar({ search }) {
   const { text, setText, filters, updateFilters } = search;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const { data: categories = NO_CATEGORIES } = useLocalQuery(listProductCategories, {
     familyId: filters.familyId,
   });
@@ -36,7 +38,7 @@ export default function ProductSearchBar({ search }) {
           onChangeText={setText}
         />
         <Button
-          title={filterCount === 0 ? 'Filters' : undefined}
+          title={filterCount === 0 && !isNarrow ? 'Filters' : undefined}
           label={filterCount === 0 ? 'Filters' : `Filters, ${filterCount} active`}
           icon="options-outline"
           variant="field"

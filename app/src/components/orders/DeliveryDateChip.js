@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import useFormatter from '../../hooks/useFormatter';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import useToday from '../../hooks/useToday';
 import Chip from '../Chip';
 import DatePickerSheet from '../DatePickerSheet';
@@ -8,11 +9,14 @@ export default function DeliveryDateChip({ deliveryDate, hasError, onChange }) {
   const { formatDate } = useFormatter();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const label = `Deliver ${formatDate(deliveryDate)}`;
 
   return (
     <>
       <Chip
-        title={`Deliver ${formatDate(deliveryDate)}`}
+        title={isNarrow ? formatDate(deliveryDate) : label}
+        label={label}
         icon="calendar-outline"
         tone={hasError ? 'danger' : 'primary'}
         onPress={() => setIsPickerOpen(true)}

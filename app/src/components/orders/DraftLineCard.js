@@ -41,7 +41,7 @@ function DraftLineCard({ line, index, product, lineActions, onOpenSheet, onFocus
               <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
                 {line.productName}
               </AppText>
-              <Row wrap style={styles.badges}>
+              <Row wrap gap="none" style={styles.badges}>
                 <AppText variant="caption" color="textSecondary">
                   {formatUnitPrice(line, formatter)}
                 </AppText>

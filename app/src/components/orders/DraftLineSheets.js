@@ -36,7 +36,6 @@ export default function DraftLineSheets({ name, line, product, header, lineActio
         navigation.navigate('Catalogue', {
           customerId,
           draftId,
-          filters: { familyId: product?.familyId },
         }),
     },
     {

@@ -10,7 +10,7 @@ import UnitButton from './UnitButton';
 export default function LineControls({ line, lineActions, onFocus, onBlur }) {
   return (
     <>
-      <Row wrap style={styles.row}>
+      <Row wrap gap="none" style={styles.row}>
         <QuantityStepper line={line} lineActions={lineActions} onFocus={onFocus} onBlur={onBlur} />
         <UnitButton line={line} lineActions={lineActions} />
         <LineAmount line={line} style={styles.amount} />
@@ -21,6 +21,6 @@ export default function LineControls({ line, lineActions, onFocus, onBlur }) {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: Spacing.xs },
+  row: { columnGap: 6, rowGap: Spacing.xs },
   amount: { flexGrow: 1 },
 });

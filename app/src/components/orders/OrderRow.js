@@ -24,7 +24,6 @@ export default function OrderRow({ order, customerId }) {
         order.erpNumber,
       )}
       trailing={<StatusBadge status={order.status} resolution={order.resolution} />}
-      hasChevron
       onPress={openOrder}
     />
   );

@@ -45,7 +45,7 @@ function ProductSearchRow({ product, index, searchText, draftStore, onFocusChang
               variant="bodyStrong"
               numberOfLines={2}
             />
-            <Row wrap style={styles.badges}>
+            <Row wrap gap="none" style={styles.badges}>
               <AppText variant="caption" color="textSecondary">
                 {joinDetails(product.code, formatUnitPrice(line ?? product, formatter))}
               </AppText>

@@ -79,7 +79,7 @@ export default function RiskBar({ credit, risk, onIncludesOrderChange }) {
           <RiskTrack risk={risk} tone={tone} />
         </>
       )}
-      <Row wrap justify="space-between" style={styles.figures}>
+      <Row wrap gap="none" justify="space-between" style={styles.figures}>
         {figures.map((figure) => (
           <AppText key={figure} variant="caption" color="textSecondary">
             {figure}
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   segment: { position: 'absolute', top: 0, bottom: 0 },
   orderSegment: { opacity: 0.4 },
   limitMark: { position: 'absolute', top: 0, bottom: 0, width: 2, borderRadius: 1 },
-  figures: { rowGap: 0 },
+  figures: { columnGap: Spacing.sm },
 });

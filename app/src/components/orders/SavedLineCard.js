@@ -20,32 +20,36 @@ export default function SavedLineCard({ line, photoUrl, onPress }) {
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap="md">
-        <ProductPhoto photoUrl={photoUrl} style={styles.photo} />
+      <Row gap="md" align="flex-start">
+        <ProductPhoto photoUrl={photoUrl} />
         <Column flex gap="xs">
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {line.productName}
-          </AppText>
-          <Row wrap style={styles.details}>
-            <AppText variant="caption" color="textSecondary">
-              {`${formatQuantity(line, formatter)} × ${formatter.formatPrice(line.price)}`}
+          <Row align="flex-start">
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+              {line.productName}
             </AppText>
-            {discount && <Badge tone="promotion" text={discount} label={`Discount ${discount}`} />}
-            <OfferBadges promo={line.promo} />
+            <Icon name="ellipsis-vertical" size={18} color="textSecondary" />
+          </Row>
+          <Row align="flex-end">
+            <Row flex wrap gap="none" style={styles.details}>
+              <AppText variant="caption" color="textSecondary">
+                {`${formatQuantity(line, formatter)} × ${formatter.formatPrice(line.price)}`}
+              </AppText>
+              {discount && (
+                <Badge tone="promotion" text={discount} label={`Discount ${discount}`} />
+              )}
+              <OfferBadges promo={line.promo} />
+            </Row>
+            <LineAmount line={line} />
           </Row>
           <LineNote note={line.note} />
         </Column>
-        <Row gap="xs">
-          <LineAmount line={line} />
-          <Icon name="ellipsis-vertical" size={16} color="textMuted" />
-        </Row>
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: Spacing.md, paddingRight: Spacing.sm, paddingVertical: Spacing.md },
-  photo: { alignSelf: 'flex-start' },
-  details: { columnGap: 6, rowGap: Spacing.xs },
+  card: { paddingHorizontal: Spacing.md, paddingVertical: Spacing.md },
+  name: { flex: 1 },
+  details: { alignSelf: 'center', columnGap: 6, rowGap: Spacing.xs },
 });

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme';
 import useFormatter from '../../hooks/useFormatter';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -10,7 +9,7 @@ import Row from '../Row';
 export default function TotalsFooter({ totals, caption, ...buttonProps }) {
   const { formatMoney } = useFormatter();
   return (
-    <Row wrap gap="md" style={styles.row}>
+    <Row wrap>
       <Column style={styles.totals}>
         <AppText variant="caption" color="textSecondary">
           {caption ?? `Net ${formatMoney(totals.net)} · Tax ${formatMoney(totals.tax)}`}
@@ -25,7 +24,6 @@ export default function TotalsFooter({ totals, caption, ...buttonProps }) {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: Spacing.sm },
   totals: { flexGrow: 1, maxWidth: '100%' },
   button: { flexGrow: 1, minWidth: 100 },
 });

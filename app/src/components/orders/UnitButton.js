@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Radius, Spacing } from '../../constants/theme';
+import { Radius } from '../../constants/theme';
 import { changeLineUnit } from '../../domain/orderLines';
 import useColors from '../../hooks/useColors';
 import useFormatter from '../../hooks/useFormatter';
@@ -56,8 +56,9 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: Spacing.xs,
-    paddingHorizontal: 10,
+    gap: 2,
+    paddingLeft: 10,
+    paddingRight: 6,
     borderRadius: Radius.control,
   },
 });
