@@ -1,9 +1,12 @@
 import {
   createDemoOrder,
   expect,
+  expectText,
+  getVisibleText,
   goOffline,
   goOnline,
   LOGINS,
+  openTab,
   SCENARIO_CUSTOMERS,
   SCENARIO_PRODUCTS,
   signIn,
@@ -21,9 +24,6 @@ import {
 
 const OFFLINE_MESSAGE = 'No connection; work continues offline.';
 const SYNC_TIMEOUT = { timeout: 60_000 };
-
-const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function signInWithUnsentOrder(page) {
   await signIn(page);
@@ -54,8 +54,8 @@ test('offline, a sync says so and the order stays Ready', async ({ page }) => {
 
   await getButton(page, 'Changes only').click();
 
-  await expect(getVisibleText(page, OFFLINE_MESSAGE)).toBeVisible();
-  await expect(getVisibleText(page, 'Ready')).toBeVisible();
+  await expectText(page, OFFLINE_MESSAGE);
+  await expectText(page, /^Ready$/);
 });
 
 test('a reconnection downloads by itself and uploads nothing', async ({ page, backend }) => {
@@ -86,8 +86,8 @@ test('20 seconds without an answer end in the timeout state', async ({ page }) =
   await getButton(page, 'Changes only').click();
 
   await expect(getHeading(page, 'No answer in time')).toBeVisible(SYNC_TIMEOUT);
-  await expect(getVisibleText(page, OFFLINE_MESSAGE)).toBeVisible();
-  await expect(getVisibleText(page, 'Ready')).toBeVisible();
+  await expectText(page, OFFLINE_MESSAGE);
+  await expectText(page, /^Ready$/);
 });
 
 test('after a 5xx, only Retry sends the order', async ({ page, backend }) => {
@@ -99,7 +99,7 @@ test('after a 5xx, only Retry sends the order', async ({ page, backend }) => {
 
   await getButton(page, 'Retry').click();
 
-  await expect(getVisibleText(page, 'Accepted')).toBeVisible(SYNC_TIMEOUT);
+  await expect(getVisibleText(page, /^Accepted$/)).toBeVisible(SYNC_TIMEOUT);
 });
 
 test('an order whose response was lost is booked once', async ({ page, backend }) => {
@@ -110,7 +110,7 @@ test('an order whose response was lost is booked once', async ({ page, backend }
 
   await getButton(page, 'Changes only').click();
 
-  await expect(getVisibleText(page, 'Accepted')).toBeVisible(SYNC_TIMEOUT);
+  await expect(getVisibleText(page, /^Accepted$/)).toBeVisible(SYNC_TIMEOUT);
   expect(backend.erp.listReceivedDocuments('order')).toHaveLength(1);
 });
 
@@ -129,9 +129,9 @@ test('a second user on the phone sees nothing of the first, whose queue survives
   page,
 }) => {
   async function signOut(confirmLabel) {
-    await page.getByRole('tab', { name: 'More' }).click();
+    await openTab(page, 'More');
     await getButton(page, 'Sign out').click();
-    await getButton(page, confirmLabel).last().click();
+    await getButton(page.getByRole('alertdialog'), confirmLabel).click();
     await expect(getButton(page, 'Sign in')).toBeVisible();
   }
   await signIn(page);
@@ -140,7 +140,7 @@ test('a second user on the phone sees nothing of the first, whose queue survives
 
   await signIn(page, LOGINS.daniel);
   await expect(getSyncPill(page)).toHaveText(/Synced/);
-  await page.getByRole('tab', { name: 'Customers' }).click();
+  await openTab(page, 'Customers');
   await page.getByRole('searchbox').fill(SCENARIO_CUSTOMERS.proposal.code);
   await expect(page.getByRole('heading', { name: /^No / })).toBeVisible();
   await signOut('Sign out');

@@ -74,9 +74,7 @@ test('a working day', async ({ page, api }) => {
   await captureState(page, 'Syncing…', 'sync-running');
 
   releasePage();
-  await expect(getHeading(page, '1 to fix')).toBeVisible(TIMEOUT);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await captureScreen(page, 'sync-done-dark');
+  await captureState(page, '1 to fix', 'sync-done');
 });
 
 test('failures', async ({ page }) => {

@@ -6,6 +6,11 @@ import { synchronize } from '../sync/synchronize';
 import { createSyncQueue } from '../sync/syncQueue';
 import { isSendingAutomatically, subscribeToSyncTriggers } from '../sync/syncTriggers';
 
+function hasFailedUpload({ error, progress }) {
+  const { done = 0, total = 0 } = progress?.upload ?? {};
+  return done < total && !isUnreachableError(error);
+}
+
 /**
  * Coordinates the syncs of one session.
  * - `error` is null or `{ kind, mode }` of the last sync: an ApiError kind, or `local`.
@@ -27,6 +32,7 @@ export function createSyncStore({ database, apiClient, services, token, ...callb
       set({ syncState, isOnline });
       if (!isOnline) throw new ApiError({ kind: 'offline' });
 
+      const includesUpload = !isAutomatic || (await isSendingAutomatically(database));
       set({ isRunning: true, isBackground, ...(!isBackground && { error: null, progress: {} }) });
       await synchronize({
         database,
@@ -34,13 +40,16 @@ export function createSyncStore({ database, apiClient, services, token, ...callb
         clock,
         signal,
         mode,
-        includesUpload: !isAutomatic || (await isSendingAutomatically(database)),
+        includesUpload,
         onUser: callbacks.onUserChanged,
         onProgress(update) {
           if (!isBackground) set({ progress: { ...get().progress, ...update } });
         },
       }).finally(async () => set({ syncState: await getSyncState(database) }));
-      set({ isRunning: false, error: null, completedSyncCount: get().completedSyncCount + 1 });
+
+      // A download alone does not repair a failed upload, so Retry stays on offer.
+      const error = !includesUpload && hasFailedUpload(get()) ? get().error : null;
+      set({ isRunning: false, error, completedSyncCount: get().completedSyncCount + 1 });
     }
 
     function handleFailure(error, { mode }) {

@@ -101,6 +101,27 @@ test('a push during a sync that ends in a 5xx causes no retry', async () => {
   expect(listModes()).toEqual(['full', 'diff', 'full']);
 });
 
+test('an automatic download does not hide a 5xx on the upload', async () => {
+  await saveOrder();
+  apiClient.upload.mockImplementation(createFailure('server', 500));
+  await runSync();
+
+  services.pushService.emitMessage();
+  await waitForNextSync();
+
+  expect(store.getState().error).toEqual({ kind: 'server', mode: 'diff' });
+});
+
+test('an automatic download clears the failure of an earlier download', async () => {
+  apiClient.download.mockImplementationOnce(createFailure('server', 500));
+  await runSync();
+
+  services.pushService.emitMessage();
+  await waitForNextSync();
+
+  expect(store.getState().error).toBeNull();
+});
+
 test('a 401 is reported to the session', async () => {
   apiClient.download.mockImplementation(createFailure('unauthorized', 401));
 
