@@ -6,6 +6,7 @@ import {
   createDemoRemark,
   expect,
   expectText,
+  getVisibleText,
   goOffline,
   LOGINS,
   openTab,
@@ -59,6 +60,19 @@ test('acceptance check 11: the scoreboard by group over 3M changes to a pie, the
   await chooseOption(page, 'Report only');
   await expect(findChart(page)).toHaveCount(0);
   await expectText(page, `Total ${sumErpSales(backend.erp, { sellerCode: 'S01' })}`);
+});
+
+test('the scoreboard loads further rows as it scrolls', async ({ page }) => {
+  await signIn(page);
+  await openReport(page, /^Scoreboard/);
+  await chooseOption(page, 'Customer');
+  await getVisibleText(page, /^\d+ customers$/).hover();
+
+  // Dockside Deli buys little, so it ranks far below the first 50 rows.
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(findButton(page, /^Dockside Deli/)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50] });
 });
 
 test("a manager's seller filter holds on every screen", async ({ page, backend, api }) => {

@@ -29,7 +29,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
+            <View style={[styles.segment, options.length > 2 && styles.denseSegment, isSelected && selectedStyle]}>
               {option.icon ? (
                 <Icon name={option.icon} size={18} color={color} />
               ) : (
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  denseSegment: { paddingHorizontal: 2 },
 });

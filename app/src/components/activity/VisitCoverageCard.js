@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Radius, Spacing } from '../../constants/theme';
-import { getVisitCoverage } from '../../db/visitQueries';
+import { getVisitCoverage } from '../../db/coverageQueries';
 import { calculateShare } from '../../domain/reportFigures';
 import useColors from '../../hooks/useColors';
 import useFormatter from '../../hooks/useFormatter';

@@ -1,14 +1,12 @@
 import { scaleBand } from 'd3-scale';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 
 import useColors from '../../hooks/useColors';
 import useFormatter from '../../hooks/useFormatter';
-import AppText from '../AppText';
+import CategoryAxis from './CategoryAxis';
 import ChartCanvas from './ChartCanvas';
 import {
-  AXIS_FONT_SIZE,
   AXIS_WIDTH,
   clampIndex,
   createValueScale,
@@ -130,23 +128,7 @@ export default function BarChart({ points, isTimeSeries, summary }) {
           {isTimeSeries && <DateAxis points={points} getX={getX} width={width} />}
           {points.map(renderPoint)}
         </Svg>
-        {!isTimeSeries && (
-          <View style={styles.categories}>
-            {points.map((point, index) => (
-              <AppText
-                key={index}
-                variant="caption"
-                color="textMuted"
-                align="center"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1}
-                style={styles.category}
-              >
-                {point.axisLabel}
-              </AppText>
-            ))}
-          </View>
-        )}
+        {!isTimeSeries && <CategoryAxis points={points} getX={getX} step={xScale.step()} />}
         {touchedPoint && <ChartTooltip point={touchedPoint} x={getX(touchedIndex)} width={width} />}
       </>
     );
@@ -158,14 +140,3 @@ export default function BarChart({ points, isTimeSeries, summary }) {
     </ChartCanvas>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', marginLeft: AXIS_WIDTH },
-  category: {
-    flex: 1,
-    paddingHorizontal: 1,
-    fontSize: AXIS_FONT_SIZE - 1,
-    lineHeight: 13,
-    letterSpacing: -0.2,
-  },
-});

@@ -70,7 +70,7 @@ export default function IncidentDetails({ incident }) {
             hasChevron
             onPress={() => navigation.navigate('Customer', { customerId, tab: 'incidents' })}
           />
-          {productId && (
+          {Boolean(productId) && (
             <ListRow
               icon="stats-chart"
               title="Statistics"
