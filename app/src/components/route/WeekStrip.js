@@ -54,8 +54,8 @@ export default function WeekStrip({ date, today, dueCounts = {}, onSelect }) {
     runOnJS: true,
     activeOffsetX: [-12, 12],
     onUpdate: ({ translationX }) => offset.set(translationX),
-    onDeactivate: ({ translationX }) => {
-      if (Math.abs(translationX) > PAGING_DISTANCE) {
+    onDeactivate: ({ translationX, canceled }) => {
+      if (!canceled && Math.abs(translationX) > PAGING_DISTANCE) {
         // The new week slides in from the opposite side.
         offset.set(-translationX);
         onSelect(addCalendarDays(date, translationX < 0 ? 7 : -7));
@@ -65,6 +65,11 @@ export default function WeekStrip({ date, today, dueCounts = {}, onSelect }) {
   });
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const weekStart = getWeekStart(date);
+
+  // The day moves with the finger, so the release of a swipe can also count as its press.
+  function selectDay(day) {
+    if (offset.get() === 0) onSelect(day);
+  }
 
   return (
     <GestureDetector gesture={swipeGesture}>
@@ -83,7 +88,7 @@ export default function WeekStrip({ date, today, dueCounts = {}, onSelect }) {
               dueCount={dueCounts[day] ?? 0}
               isSelected={day === date}
               isToday={day === today}
-              onPress={() => onSelect(day)}
+              onPress={() => selectDay(day)}
             />
           );
         })}
