@@ -3,7 +3,6 @@ from decimal import Decimal
 
 import pytest
 
-from tests.erp.conftest import closed_port  # noqa: F401 - a fixture
 from tests.erp.connector_suite import ConnectorSuite
 
 BOOKING_SEARCHES = {"order": ("sale.sale", "reference"), "receipt": ("account.statement", "name")}
@@ -64,5 +63,5 @@ class TrytonDriver:
 
 class TestTrytonConnector(ConnectorSuite):
     @pytest.fixture
-    def driver(self, office, settings, closed_port):  # noqa: F811
+    def driver(self, office, settings, closed_port):
         return TrytonDriver(office, settings, f"http://127.0.0.1:{closed_port}")
