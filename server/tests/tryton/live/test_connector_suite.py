@@ -4,6 +4,7 @@ from decimal import Decimal
 import pytest
 
 from tests.erp.connector_suite import ConnectorSuite
+from tests.support.network import find_closed_port
 
 BOOKING_SEARCHES = {"order": ("sale.sale", "reference"), "receipt": ("account.statement", "name")}
 
@@ -63,5 +64,5 @@ class TrytonDriver:
 
 class TestTrytonConnector(ConnectorSuite):
     @pytest.fixture
-    def driver(self, office, settings, closed_port):
-        return TrytonDriver(office, settings, f"http://127.0.0.1:{closed_port}")
+    def driver(self, office, settings):
+        return TrytonDriver(office, settings, f"http://127.0.0.1:{find_closed_port()}")
