@@ -12,9 +12,8 @@ export default function CategoryAxis({ points, getX, step }) {
   const lineCount = step < MIN_UNSTAGGERED_STEP ? 2 : 1;
 
   function positionLabel(index) {
-    // The last label may extend only into the padding of the card.
-    const maximumWidth = index === points.length - 1 ? step + 2 * Spacing.md : Infinity;
-    const width = Math.min(step * lineCount - Spacing.xs, maximumWidth);
+    // The last label has no free step to its right.
+    const width = index === points.length - 1 ? step - 1 : step * lineCount - Spacing.xs;
     return { width, left: getX(index) - width / 2, top: (index % lineCount) * LINE_HEIGHT };
   }
 

@@ -10,7 +10,7 @@ const FIELD_LABELS = {
   qty: 'Units delivered',
   net: 'Amount charged',
   discount: 'Discount given',
-  missingPromotion: 'Promotion missing',
+  missingPromotion: 'Promo missing',
 };
 
 /** The figures and the note of a result of useIncidentForm, and the differences that follow. */
