@@ -62,6 +62,16 @@ function expectSavesBooked(sellers) {
   countEvent('booked records', booked.length);
 }
 
+async function expectSavesOnPhones(sellers) {
+  for (const { phone, saves } of sellers) {
+    for (const { kind, record } of saves.values()) {
+      const expected = record.deleted ? null : describeDocument(kind, record);
+      const stored = await phone.getRecord(kind, record.id);
+      expect(stored && describeDocument(kind, stored)).toBe(expected);
+    }
+  }
+}
+
 /** The simulator ignores a repeated id, so this checks that no repeat could have booked anew. */
 function expectNoSecondVersionDelivered() {
   for (const kind of ['order', 'receipt', 'incident']) {
@@ -115,6 +125,7 @@ test.each(SEEDS)('seed %i converges and books every save once', async (seed) => 
   for (const [index, phone] of phones.entries()) {
     expect(await phone.readTables()).toEqual(await readFreshTables(sessions[index]));
   }
+  await expectSavesOnPhones(sellers);
   expectSavesBooked(sellers);
   expectNoSecondVersionDelivered();
 });

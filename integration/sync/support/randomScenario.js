@@ -5,7 +5,7 @@ import { AppKilledError } from './phone';
 
 const STEP_COUNT = 18;
 const MAX_RECOVERY_ROUND_COUNT = 4;
-const RESTORE_PROBABILITY = 0.15;
+const RESTORE_PROBABILITY = 0.4;
 const MAX_STATEMENTS_BEFORE_KILL = 90;
 
 /** Returns `runFaults`, which plays random work and faults, and `recover`, which runs without any. */
@@ -73,8 +73,8 @@ export function createRandomScenario({ stack, tables, sellers, random, countEven
   }
 
   async function runFaults(checkInvariants) {
-    const saveIndex = random.nextBoolean(RESTORE_PROBABILITY) ? random.nextInteger(0, 8) : NaN;
-    const restoreIndex = saveIndex + random.nextInteger(3, 9);
+    const saveIndex = random.nextBoolean(RESTORE_PROBABILITY) ? random.nextInteger(0, 6) : NaN;
+    const restoreIndex = saveIndex + random.nextInteger(8, 11);
     let snapshotId;
     for (const seller of sellers) await runFaultySync(seller);
     for (let index = 0; index < STEP_COUNT; index += 1) {
