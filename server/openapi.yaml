@@ -111,6 +111,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Too many attempts. Retry-After gives the seconds to wait.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: A service that the answer depends on is unavailable.
   /catalogue.pdf:
     get:
       operationId: getCataloguePdf

@@ -3,7 +3,7 @@ from typing import cast
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.exceptions import APIException, AuthenticationFailed
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -18,6 +18,12 @@ from routebook.accounts.serializers import (
 from routebook.accounts.services import request_password_reset, sign_in
 from routebook.accounts.throttles import AddressThrottle, LoginThrottle, PasswordResetThrottle
 from routebook.core.schema import describe_errors
+
+
+class BrokerUnavailableError(APIException):
+    status_code = 503
+    default_code = "broker_unavailable"
+    default_detail = "The e-mail cannot be queued now."
 
 
 class LoginView(APIView):
@@ -73,10 +79,11 @@ class PasswordResetView(APIView):
     @extend_schema(
         operation_id="requestPasswordReset",
         request=PasswordResetSerializer,
-        responses={202: None, **describe_errors(400, 413, 415, 429)},
+        responses={202: None, **describe_errors(400, 413, 415, 429, 503)},
     )
     def post(self, request: Request) -> Response:
         serializer = PasswordResetSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        request_password_reset(email=serializer.validated_data["email"])
+        if not request_password_reset(email=serializer.validated_data["email"]):
+            raise BrokerUnavailableError
         return Response(status=status.HTTP_202_ACCEPTED)

@@ -1,14 +1,11 @@
-import logging
 from datetime import datetime
 
 from django.contrib.auth import authenticate
-from kombu.exceptions import OperationalError
 
-from routebook.accounts.models import User, UserManager
+from routebook.accounts.models import User
 from routebook.accounts.tasks import deliver_password_reset
 from routebook.accounts.tokens import create_device_token
-
-logger = logging.getLogger(__name__)
+from routebook.core.broker import publish_task
 
 
 def sign_in(
@@ -22,12 +19,9 @@ def sign_in(
     return user, create_device_token(user=user, device_name=device_name, now=now)
 
 
-def request_password_reset(*, email: str) -> None:
-    """Leave the e-mail to the worker, so that the response does not reveal who has an account."""
-    user = User.objects.filter(email=UserManager.normalize_email(email), is_active=True).first()
-    if user is None:
-        return
-    try:
-        deliver_password_reset.delay(str(user.id))
-    except OperationalError:
-        logger.error("The broker is unreachable; a password reset e-mail was not queued.")
+def request_password_reset(*, email: str) -> bool:
+    """Return False if the broker is down.
+
+    The worker looks the account up, so neither the answer nor its timing reveals who has one.
+    """
+    return publish_task(deliver_password_reset.name, email)

@@ -6,12 +6,13 @@ from django.conf import settings
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from routebook.core.broker import publish_task
 from routebook.erp.delivery import get_pending_entries
 from routebook.erp.importer.pipeline import import_pages
 from routebook.erp.importer.report import ImportReport
 from routebook.erp.locks import Lock, hold_lock
 from routebook.erp.models import ExchangeRun, HeldSnapshot, LinkState
-from routebook.erp.outbox import publish_task, retry_entries
+from routebook.erp.outbox import retry_entries
 from routebook.erp.protocol import ChangePage
 from routebook.erp.registry import open_connector
 from routebook.erp.retries import report_failure

@@ -1,21 +1,16 @@
 """Queues uploaded records for the ERP. PostgreSQL is the queue; Celery only shortens the wait."""
 
-import logging
 from collections.abc import Mapping
 from contextvars import ContextVar
 from typing import Any
 from uuid import UUID
 
-from celery import current_app
-from django.conf import settings
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
-from kombu.exceptions import OperationalError
 
+from routebook.core.broker import publish_task
 from routebook.erp.models import OutboxEntry
-
-logger = logging.getLogger(__name__)
 
 DELIVERY_TASK_NAME = "routebook.erp.tasks.deliver_outbox"
 OPEN_STATES = (OutboxEntry.State.PENDING, OutboxEntry.State.DELIVERED)
@@ -37,9 +32,12 @@ def enqueue_document(
     request_delivery()
 
 
+@transaction.atomic
 def retry_entries(entries: QuerySet[OutboxEntry]) -> int:
     """Send the unanswered ones of `entries` again now, and return their number."""
-    entry_count = entries.filter(state__in=OPEN_STATES).update(
+    # Another writer is closing or sending a locked entry, and waiting for it could deadlock.
+    open_entries = entries.filter(state__in=OPEN_STATES).select_for_update(skip_locked=True)
+    entry_count = OutboxEntry.objects.filter(pk__in=open_entries).update(
         state=OutboxEntry.State.PENDING, next_attempt_at=timezone.now()
     )
     request_delivery()
@@ -55,16 +53,3 @@ def _publish_delivery_task() -> None:
     if is_task_needed.get():
         is_task_needed.set(False)
         publish_task(DELIVERY_TASK_NAME)
-
-
-def publish_task(task_name: str) -> bool:
-    """Return False when the broker is down. The schedule runs the same task later."""
-    # Even with retry=False, kombu retries the connection for seconds while an upload waits.
-    options = {"max_retries": 0, "socket_timeout": settings.REDIS_TIMEOUT_SECONDS}
-    try:
-        with current_app.connection_for_write(transport_options=options) as connection:
-            current_app.send_task(task_name, connection=connection, retry=False)
-    except OperationalError:
-        logger.warning("The broker is unreachable; %s waits for its scheduled run.", task_name)
-        return False
-    return True

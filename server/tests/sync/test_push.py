@@ -16,9 +16,9 @@ pytestmark = pytest.mark.django_db(transaction=True)
 @pytest.fixture
 async def socket():
     communicator = WebsocketCommunicator(application, "/ws/sync")
-    await communicator.connect()
+    await communicator.connect(TIMEOUT_SECONDS)
     yield communicator
-    await communicator.disconnect()
+    await communicator.disconnect(timeout=TIMEOUT_SECONDS)
 
 
 async def authenticate(socket, user):
@@ -70,19 +70,19 @@ async def test_a_bad_first_frame_closes_with_4401(socket, frame):
 async def test_a_silent_client_is_closed(monkeypatch):
     monkeypatch.setattr(SyncConsumer, "authentication_timeout_seconds", 0)
     communicator = WebsocketCommunicator(application, "/ws/sync")
-    await communicator.connect()
+    await communicator.connect(TIMEOUT_SECONDS)
 
     assert (await communicator.receive_output(TIMEOUT_SECONDS))["code"] == 4408
-    await communicator.disconnect()
+    await communicator.disconnect(timeout=TIMEOUT_SECONDS)
 
 
 async def test_an_unknown_path_is_refused():
     communicator = WebsocketCommunicator(application, "/ws/other")
 
-    is_connected, _ = await communicator.connect()
+    is_connected, _ = await communicator.connect(TIMEOUT_SECONDS)
 
     assert not is_connected
-    await communicator.disconnect()
+    await communicator.disconnect(timeout=TIMEOUT_SECONDS)
 
 
 @pytest.fixture
