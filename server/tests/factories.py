@@ -52,7 +52,7 @@ class SyncedFactory(DjangoModelFactory):
     def _create(cls, model_class, **fields):
         with create_revision() as version:
             row = model_class.objects.create(**({"version": version} | fields))
-            if model_class in {Route, Customer}:
+            if model_class is Customer:
                 update_customer_assignments(version=version, now=timezone.now())
         row.refresh_from_db()
         return row

@@ -6,7 +6,8 @@ from threading import Barrier
 from django.db import connection
 from django.utils import timezone
 
-from routebook.customers.services import update_customer_assignments
+from routebook.customers.models import Route
+from routebook.customers.services import reassign_route_customers, update_customer_assignments
 from routebook.erp.results import apply_results
 from routebook.erp.schemas import DocumentResult
 from routebook.revisions.services import create_revision
@@ -18,6 +19,8 @@ def update_row(row, *, now=None, **fields):
     with create_revision() as version:
         type(row).objects.filter(pk=row.pk).update(version=version, **fields)
         update_customer_assignments(version=version, now=now or timezone.now())
+    if isinstance(row, Route):
+        reassign_route_customers(now=now or timezone.now())
 
 
 def apply_erp_result(kind, record, status, **fields):

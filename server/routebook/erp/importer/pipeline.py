@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from django.utils import timezone
 
 from routebook.accounts.models import Company
+from routebook.customers.services import reassign_route_customers
 from routebook.erp import files
 from routebook.erp.importer import deletions, references
 from routebook.erp.importer.report import ImportReport
@@ -36,7 +37,6 @@ def import_pages(pages: Iterable[ChangePage], report: ImportReport) -> str | Non
         }
         for table in tables:
             _write_table(table, report)
-        # Deletions come last, so that a customer has left a route before the route is deleted.
         for table in tables:
             deletions.release_received_rows(table)
             if table.name in staging.names_with_deletions:
@@ -49,6 +49,8 @@ def import_pages(pages: Iterable[ChangePage], report: ImportReport) -> str | Non
                 )
                 report.add_count(table.name, "deleted", deleted_count)
 
+    if "routes" in staging.table_names:
+        reassign_route_customers(now=timezone.now())
     files.release_deleted_photos()
     if staging.catalogue_version is not None:
         files.record_catalogue_version(staging.catalogue_version)

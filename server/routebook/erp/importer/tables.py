@@ -10,6 +10,7 @@ from django.db import connection, models
 from routebook.accounts.models import Seller
 from routebook.catalogue.models import Family, PriceList, Product, ProductGroup, Rate
 from routebook.customers.models import Customer, CustomerWarning, RecordStatus, Route
+from routebook.customers.services import CUSTOMERS_PER_REVISION
 from routebook.erp.schemas import TABLE_SCHEMAS, CustomerChildRow, FeedRow
 from routebook.receivables.models import Debt, InvoiceLine
 from routebook.revisions.models import SyncedModel
@@ -42,7 +43,6 @@ class ImportedTable:
     ownership_condition: str = "true"
     # Whether a snapshot's deletions wait for approval, given (deleted_count, stored_count).
     needs_approval: Callable[[int, int], bool] | None = None
-    affects_assignments: bool = False
 
     @cached_property
     def schema(self) -> type[FeedRow]:
@@ -115,8 +115,7 @@ IMPORTED_TABLES = {
     table.name: table
     for table in [
         ImportedTable("sellers", Seller),
-        # One route can reassign hundreds of customers.
-        ImportedTable("routes", Route, batch_size=10, affects_assignments=True),
+        ImportedTable("routes", Route),
         ImportedTable("families", Family),
         ImportedTable("productGroups", ProductGroup),
         ImportedTable("priceLists", PriceList),
@@ -131,10 +130,9 @@ IMPORTED_TABLES = {
         ImportedTable(
             "customers",
             Customer,
-            batch_size=500,
+            batch_size=CUSTOMERS_PER_REVISION,
             renamed_columns={"seller_code": "erp_seller_code"},
             needs_approval=is_over_half,
-            affects_assignments=True,
         ),
         ImportedTable(
             "debts",

@@ -5,6 +5,7 @@ from collections.abc import Mapping
 
 from django.utils import timezone
 
+from routebook.customers.models import Customer
 from routebook.customers.services import update_customer_assignments
 from routebook.erp.importer.sql import create_temporary_table, execute
 from routebook.erp.importer.staging import Action
@@ -85,6 +86,6 @@ def write_in_batches(
         bounds = {"first_index": offset + 1, "last_index": offset + table.batch_size}
         with create_revision() as version:
             written_count += execute(statement, {**parameters, **bounds, "version": version})
-            if table.affects_assignments:
+            if table.model is Customer:
                 update_customer_assignments(version=version, now=timezone.now())
     return written_count
