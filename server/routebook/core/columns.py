@@ -23,3 +23,4 @@ TAX_RATE: Final[DecimalOptions] = {"max_digits": 6, "decimal_places": 5}
 KEY: Final[KeyOptions] = {"max_length": 100, "db_collation": "C"}
 
 MAX_TEXT_LENGTH: Final = 2000
+MAX_INTEGER: Final = 2**31 - 1

@@ -2,6 +2,7 @@ import re
 
 from rest_framework import serializers
 
+from routebook.core.columns import MAX_INTEGER
 from routebook.core.serializers import KeyField, RowSerializer
 from routebook.customers.models import Customer, CustomerWarning, Remark, Route, Visit
 
@@ -71,7 +72,7 @@ class WarningSerializer(CustomerRowSerializer):
 class RecordSerializer(CustomerRowSerializer):
     """The ERP's own incidents download with any id and syncVersion 0; uploads may not."""
 
-    sync_version = serializers.IntegerField(min_value=0, max_value=2**31 - 1)
+    sync_version = serializers.IntegerField(min_value=0, max_value=MAX_INTEGER)
 
     def validate_id(self, value: str) -> str:
         if not UUID_PATTERN.fullmatch(value):

@@ -2,6 +2,7 @@ from django.db import models
 from django.utils import timezone
 
 from routebook.core.columns import AMOUNT
+from routebook.customers.models import RecordStatus
 
 
 class DocumentKind(models.TextChoices):
@@ -10,6 +11,10 @@ class DocumentKind(models.TextChoices):
     REMARK = "remark"
     INCIDENT = "incident"
     VISIT = "visit"
+
+
+# Each version of these is a new edit. The other kinds are booked once, and that is final.
+EDITABLE_KINDS = {DocumentKind.REMARK, DocumentKind.VISIT}
 
 
 class LinkState(models.Model):
@@ -166,6 +171,11 @@ class StoredResult(models.Model):
 
     def __str__(self) -> str:
         return f"{self.kind} {self.record_id}: {self.status}"
+
+    @property
+    def is_booked(self) -> bool:
+        """Whether the decision is final, and so covers every version of the record."""
+        return self.status == RecordStatus.ACCEPTED and self.kind not in EDITABLE_KINDS
 
 
 class FileCopy(models.Model):

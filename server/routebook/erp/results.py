@@ -5,7 +5,7 @@ from uuid import UUID
 
 from routebook.core.money import round_amount
 from routebook.customers.models import RecordStatus, Remark, UploadedRecord, Visit
-from routebook.erp.models import DocumentKind, OutboxEntry, StoredResult
+from routebook.erp.models import EDITABLE_KINDS, DocumentKind, OutboxEntry, StoredResult
 from routebook.erp.outbox import OPEN_STATES
 from routebook.erp.schemas import DocumentResult
 from routebook.receivables.models import Receipt
@@ -20,8 +20,6 @@ RECORD_MODELS: dict[str, type[Order | Receipt | Remark | Incident | Visit]] = {
     DocumentKind.INCIDENT: Incident,
     DocumentKind.VISIT: Visit,
 }
-# Each version of these is a new edit. The other kinds are booked once, and that is final.
-EDITABLE_KINDS = {DocumentKind.REMARK, DocumentKind.VISIT}
 RESULT_FIELDS = ("sync_version", "status", "reason", "erp_number", "erp_total", "is_invoiced")
 RESULTS_PER_REVISION = 50
 
@@ -82,19 +80,15 @@ def _has_same_values(first: StoredResult, second: StoredResult) -> bool:
     return all(getattr(first, name) == getattr(second, name) for name in RESULT_FIELDS)
 
 
-def _is_booked(result: StoredResult) -> bool:
-    return result.status == RecordStatus.ACCEPTED and result.kind not in EDITABLE_KINDS
-
-
 def _is_answer_to(result: StoredResult, sync_version: int) -> bool:
-    return _is_booked(result) or result.sync_version >= sync_version
+    return result.is_booked or result.sync_version >= sync_version
 
 
 def _merge_result(stored: StoredResult | None, result: DocumentResult) -> StoredResult | None:
     """Return the unsaved row that replaces `stored`, or None if `result` adds nothing."""
     is_rejected = result.status == "Rejected"
     # A later result, such as the one that reports the invoice, need not repeat every field.
-    earlier = stored if stored and _is_booked(stored) else StoredResult()
+    earlier = stored if stored and stored.is_booked else StoredResult()
     merged = StoredResult(
         pk=stored.pk if stored else None,
         kind=result.kind,
@@ -108,9 +102,9 @@ def _merge_result(stored: StoredResult | None, result: DocumentResult) -> Stored
     )
     if stored is None:
         return merged
-    is_outdated = _is_booked(stored) or result.sync_version < stored.sync_version
+    is_outdated = stored.is_booked or result.sync_version < stored.sync_version
     is_repeated = _has_same_values(merged, stored)
-    return None if is_repeated or (is_outdated and not _is_booked(merged)) else merged
+    return None if is_repeated or (is_outdated and not merged.is_booked) else merged
 
 
 def _update_record(result: StoredResult, version: int) -> set[str]:
@@ -118,7 +112,7 @@ def _update_record(result: StoredResult, version: int) -> set[str]:
     entries = OutboxEntry.objects.filter(
         kind=result.kind, record_id=result.record_id, state__in=OPEN_STATES
     )
-    if not _is_booked(result):
+    if not result.is_booked:
         entries = entries.filter(sync_version__lte=result.sync_version)
     entries.update(state=OutboxEntry.State.ANSWERED, last_error="")
 
@@ -126,7 +120,7 @@ def _update_record(result: StoredResult, version: int) -> set[str]:
     record = records.exclude(seller_code="").select_related("customer").first()
     if record is None or record.is_resolved or not _is_answer_to(result, record.sync_version):
         return set()
-    values = _build_record_values(record, result)
+    values = build_record_values(record, result)
     if all(getattr(record, name) == value for name, value in values.items()):
         return set()
     records.filter(pk=record.pk).update(version=version, **values)
@@ -135,7 +129,8 @@ def _update_record(result: StoredResult, version: int) -> set[str]:
     return {record.seller_code, record.customer.seller_code}
 
 
-def _build_record_values(record: UploadedRecord, result: StoredResult) -> dict[str, object]:
+def build_record_values(record: UploadedRecord, result: StoredResult) -> dict[str, object]:
+    """Return the status and the ERP's fields that `result` gives to `record`."""
     # After a database restore the ERP can be ahead. Only a Rejected record takes the later
     # version that the phone sends again, and that upload then finds the stored result.
     if result.sync_version > record.sync_version and result.kind not in EDITABLE_KINDS:

@@ -11,12 +11,12 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
-from routebook.core.columns import KEY, MAX_TEXT_LENGTH
+from routebook.core.columns import KEY, MAX_INTEGER, MAX_TEXT_LENGTH
+from routebook.core.money import ZERO
 
 # PostgreSQL cannot store a NUL character.
 WITHOUT_NUL = r"^[^\x00]*$"
 MAX_MAGNITUDE = Decimal(999_999_999)
-MAX_INTEGER = 2**31 - 1
 
 Identifier = Annotated[str, Field(min_length=1, max_length=KEY["max_length"], pattern=WITHOUT_NUL)]
 OptionalCode = Annotated[str, Field(max_length=KEY["max_length"], pattern=WITHOUT_NUL)]
@@ -32,8 +32,6 @@ Instant = Annotated[
 # Receipt ids are compared as text, so every spelling of a UUID becomes the canonical one.
 ReceiptId = Annotated[UUID, AfterValidator(str)]
 DocumentKind = Literal["order", "receipt", "remark", "incident", "visit"]
-
-ZERO = Decimal(0)
 
 
 class FeedRow(BaseModel):

@@ -113,6 +113,18 @@ def test_after_a_restore_a_booked_receipt_skips_the_allocation_check(phone, debt
     assert phone.upload_one("receipts", receipt)["status"] == "Accepted"
 
 
+def test_after_a_restore_an_outdated_receipt_gives_way_to_the_booked_version(phone, debt):
+    outdated_receipt = build_receipt("80.00")
+    booked_receipt = build_receipt("30.00", id=outdated_receipt["id"], syncVersion=2)
+    apply_erp_result("receipt", booked_receipt, "Accepted")
+
+    results = phone.upload(receipts=[outdated_receipt, booked_receipt])
+
+    phone.download()
+    assert [result["status"] for result in results] == ["Rejected", "Accepted"]
+    assert phone.get_rows("debts")[0]["unpostedAllocations"][0]["amount"] == "30.00"
+
+
 def test_after_a_restore_a_rejected_order_keeps_the_erps_reason(phone, customer):
     order = build_order()
     apply_erp_result("order", order, "Rejected", reason="Customer blocked")

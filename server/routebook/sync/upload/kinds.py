@@ -9,6 +9,7 @@ from django.db.models import Model
 
 from routebook.customers.models import UploadedRecord
 from routebook.customers.serializers import RecordSerializer, RemarkSerializer, VisitSerializer
+from routebook.erp.models import EDITABLE_KINDS
 from routebook.receivables.models import ReceiptAllocation, ReceiptPayment
 from routebook.receivables.rules import check_receipt
 from routebook.receivables.serializers import ReceiptSerializer
@@ -25,8 +26,11 @@ class RecordKind:
     # Takes the record and its child rows by relation; returns a rejection reason or None.
     check: Callable[..., str | None] | None = None
     child_models: dict[str, type[Model]] = field(default_factory=dict)
-    # The other kinds are locked from their first upload until they are Rejected.
-    is_always_editable: bool = False
+
+    @property
+    def is_always_editable(self) -> bool:
+        """The other kinds are locked from their first upload until they are Rejected."""
+        return self.name in EDITABLE_KINDS
 
     @property
     def model(self) -> type[UploadedRecord]:
@@ -52,8 +56,8 @@ RECEIPT = RecordKind(
     check_receipt,
     {"payments": ReceiptPayment, "allocations": ReceiptAllocation},
 )
-REMARK = RecordKind("remark", "remarks", RemarkSerializer, is_always_editable=True)
+REMARK = RecordKind("remark", "remarks", RemarkSerializer)
 INCIDENT = RecordKind("incident", "incidents", IncidentSerializer, check_incident)
-VISIT = RecordKind("visit", "visits", VisitSerializer, is_always_editable=True)
+VISIT = RecordKind("visit", "visits", VisitSerializer)
 
 RECORD_KINDS = (ORDER, RECEIPT, REMARK, INCIDENT, VISIT)

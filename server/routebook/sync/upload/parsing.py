@@ -5,14 +5,13 @@ from typing import Any
 
 from rest_framework.exceptions import ValidationError
 
-from routebook.core.columns import MAX_TEXT_LENGTH
+from routebook.core.columns import MAX_INTEGER, MAX_TEXT_LENGTH
 from routebook.core.errors import PayloadTooLargeError, iterate_field_errors
 from routebook.core.serializers import is_valid_key
 from routebook.sales.serializers import MAX_ORDER_LINES
 from routebook.sync.upload.kinds import RECORD_KINDS, RecordKind
 
 MAX_RECORD_COUNT = 200
-MAX_SYNC_VERSION = 2**31 - 1
 
 TEXT_LABELS = {
     "comment": "The comment",
@@ -71,7 +70,7 @@ def _read_identity(record: Any) -> tuple[str, int]:
     """Return as much of a malformed record's id and syncVersion as is safe to echo."""
     fields = record if isinstance(record, dict) else {}
     record_id, sync_version = fields.get("id"), fields.get("syncVersion")
-    is_valid_version = type(sync_version) is int and 0 <= sync_version <= MAX_SYNC_VERSION
+    is_valid_version = type(sync_version) is int and 0 <= sync_version <= MAX_INTEGER
     return (
         fields["id"] if is_valid_key(record_id) else "",
         fields["syncVersion"] if is_valid_version else 0,

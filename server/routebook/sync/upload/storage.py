@@ -7,10 +7,10 @@ from django.db.models import Model
 from routebook.customers.models import RecordStatus, UploadedRecord, Visit, VisitOutcome
 from routebook.erp.models import StoredResult
 from routebook.erp.outbox import enqueue_document
-from routebook.erp.results import get_stored_result
+from routebook.erp.results import build_record_values, get_stored_result
 from routebook.receivables.models import Receipt
 from routebook.receivables.services import mark_allocated_debts_changed
-from routebook.sales.models import Incident, Order
+from routebook.sales.models import Incident
 from routebook.sync.upload.kinds import RecordKind
 
 Children = dict[str, list[Model]]
@@ -54,7 +54,8 @@ def _set_status(kind: RecordKind, record: UploadedRecord, children: Children) ->
     elif isinstance(record, Visit) and record.outcome == VisitOutcome.PLANNED:
         record.status, record.rejection_reason = RecordStatus.ACCEPTED, ""
     elif erp_result := _get_applicable_result(kind, record):
-        _copy_erp_result(erp_result, record)
+        for name, value in build_record_values(record, erp_result).items():
+            setattr(record, name, value)
     else:
         reason = kind.check(record, **children) if kind.check else None
         record.status = RecordStatus.REJECTED if reason else RecordStatus.SENT
@@ -66,16 +67,7 @@ def _get_applicable_result(kind: RecordKind, record: UploadedRecord) -> StoredRe
     result = get_stored_result(kind=kind.name, record_id=record.id)
     if result is None:
         return None
-    is_booked = result.status == RecordStatus.ACCEPTED and not kind.is_always_editable
-    return result if is_booked or result.sync_version == record.sync_version else None
-
-
-def _copy_erp_result(result: StoredResult, record: UploadedRecord) -> None:
-    record.status, record.rejection_reason = result.status, result.reason
-    if isinstance(record, Order | Receipt):
-        record.erp_number = result.erp_number
-    if isinstance(record, Order):
-        record.erp_total, record.is_invoiced = result.erp_total, result.is_invoiced
+    return result if result.is_booked or result.sync_version == record.sync_version else None
 
 
 def _save_children(
