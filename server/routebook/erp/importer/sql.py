@@ -29,6 +29,13 @@ def fetch_rows(statement: str, parameters: Mapping[str, Any] | None = None) -> l
         return list(cursor.fetchall())
 
 
+def fetch_column_types(query: str) -> list[int]:
+    """Return the type OID of each column of `query`."""
+    with connection.cursor() as cursor:
+        cursor.execute(f"{query} LIMIT 0")
+        return [column.type_code for column in cursor.description]
+
+
 def create_temporary_table(
     name: str,
     query: str,

@@ -12,7 +12,7 @@ from operator import attrgetter, itemgetter
 from django.db import connection
 
 from routebook.erp.importer.report import ImportReport
-from routebook.erp.importer.sql import create_temporary_table, execute
+from routebook.erp.importer.sql import create_temporary_table, execute, fetch_column_types
 from routebook.erp.importer.tables import IMPORTED_TABLES, ImportedTable
 from routebook.erp.protocol import ChangePage, RowError
 from routebook.erp.schemas import CompanyRow, DocumentResult, FeedRow
@@ -94,9 +94,12 @@ class StagingArea:
         get_values = attrgetter(*field_names)
         columns = ", ".join(table.staged_columns)
         statement = f"COPY {table.received_table} (action, {columns}) FROM STDIN"
+        column_types = fetch_column_types(f"SELECT action, {columns} FROM {table.received_table}")
         action_name = action.value
         row_count = 0
         with connection.cursor() as cursor, cursor.copy(statement) as copy:
+            # Without the types, psycopg looks up an adapter for every value.
+            copy.set_types(column_types)
             for outcome in outcomes:
                 row_count += 1
                 if type(outcome) is table.schema:
@@ -144,4 +147,6 @@ def _build_derived_id(table: ImportedTable) -> str:
     """Amounts are not part of the id, so a corrected amount updates the row in place."""
     identity = ", ".join(table.schema.identity_fields)
     rank = f"row_number() OVER (PARTITION BY customer_id, {identity} ORDER BY arrival)"
-    return f"left(md5(ROW({identity}, {rank})::text), {DERIVED_ID_LENGTH})"
+    # Hash partitioning relies on this function, so it is stable, and it is much faster than md5.
+    row_hash = f"hashtextextended(ROW({identity}, {rank})::text, 0)"
+    return f"right(to_hex({row_hash}), {DERIVED_ID_LENGTH})"
