@@ -47,6 +47,15 @@ def get_fields(table: str) -> dict[str, FieldSpec]:
     }
 
 
+def get_key_names(table: str, *, has_id: bool) -> set[str]:
+    """Return the fields that tell which stored row a row of `table` is."""
+    schema = FILE_SCHEMAS[table]
+    names = set(schema.key_fields)
+    if schema.identity_fields and not has_id:
+        names = names - {"id"} | set(schema.identity_fields)
+    return {to_camel(name) for name in names}
+
+
 def _unwrap_type(annotation: Any) -> Any:
     """Remove the constraints and the None from a type such as `Annotated[int, ...] | None`."""
     if get_origin(annotation) in (Annotated, Union, UnionType):

@@ -93,7 +93,8 @@ def _normalize_number(text: str) -> str:
 
 def _read_number(text: str, decimal_separator: str) -> Decimal | None:
     match = NUMBER_PATTERNS[decimal_separator].fullmatch(text)
-    if match is None:
+    # Scientific notation has no thousands separator.
+    if match is None or (match["mark"] and match["exponent"]):
         return None
     whole = match["whole"].replace(match["mark"], "") if match["mark"] else match["whole"]
     return Decimal(f"{match['sign']}{whole}.{match['fraction'] or ''}{match['exponent'] or ''}")

@@ -4,11 +4,9 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
 
-from pydantic.alias_generators import to_camel
-
 from routebook.erp.connectors.csv_files.cells import CellParser, create_cell_parser
 from routebook.erp.connectors.csv_files.errors import CellError, FileError
-from routebook.erp.connectors.csv_files.fields import FILE_SCHEMAS, get_fields
+from routebook.erp.connectors.csv_files.fields import get_fields, get_key_names
 from routebook.erp.connectors.csv_files.header import read_header
 from routebook.erp.connectors.csv_files.options import CsvOptions
 from routebook.erp.connectors.csv_files.records import Record, read_records
@@ -24,6 +22,7 @@ class TableReader:
     def __init__(self, path: Path, table: str, options: CsvOptions) -> None:
         self.file_name = path.name
         self.table = table
+        self.fields = get_fields(table)
         self.options = options
         self.mapping = options.mappings[table]
         self.lines = read_lines(path, options.encodings)
@@ -32,10 +31,7 @@ class TableReader:
         self.column_names = {name: self.header.names[index] for name, index in indexes.items()}
         self.columns = [(name, index, self._create_parser(name)) for name, index in indexes.items()]
         self.constants = self._parse_constants()
-        schema = FILE_SCHEMAS[table]
-        self.key_names = {to_camel(name) for name in schema.key_fields}
-        identity_fields = () if "id" in indexes else schema.identity_fields
-        self.identifying_names = self.key_names | {to_camel(name) for name in identity_fields}
+        self.key_names = get_key_names(table, has_id="id" in indexes)
         self.row_count = 0
         self.malformed_count = 0
         # A skipped row whose key is unknown could be any stored row that seems absent.
@@ -66,9 +62,11 @@ class TableReader:
             try:
                 if (value := parse_cell(cells[index])) is not None:
                     row[name] = value
+                elif name in self.key_names and self.fields[name].is_required:
+                    self.has_unidentified_rows = True
             except CellError as error:
                 errors.append((name, str(error)))
-                self.has_unidentified_rows |= name in self.identifying_names
+                self.has_unidentified_rows |= name in self.key_names
         return row, errors
 
     def _skip_malformed_record(self, record: Record, location: SourceLocation) -> RowError:
@@ -87,7 +85,7 @@ class TableReader:
 
     def _create_parser(self, field_name: str) -> CellParser:
         replacements = self.mapping.values.get(field_name, {})
-        return create_cell_parser(get_fields(self.table)[field_name], replacements, self.options)
+        return create_cell_parser(self.fields[field_name], replacements, self.options)
 
     def _parse_constants(self) -> dict[str, Any]:
         constants = {}

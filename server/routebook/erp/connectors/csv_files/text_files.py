@@ -28,8 +28,8 @@ def read_lines(path: Path, encodings: tuple[str, ...]) -> Iterator[tuple[int, st
 
 def _detect_encoding(path: Path, encodings: tuple[str, ...]) -> str:
     try:
-        detector = UniversalDetector(include_encodings=encodings)
-    except ValueError as error:
+        detector = UniversalDetector(include_encodings=encodings, no_match_encoding=encodings[-1])
+    except (IndexError, ValueError) as error:
         raise ImproperlyConfigured(f"ERP_CSV_ENCODINGS: {error}") from error
     with path.open("rb") as file:
         # The detector keeps only 200 kB, and the first accent can come much later.
