@@ -36,22 +36,3 @@ export async function getMissedVisits(database, { today, routeId, limit = CUSTOM
   );
   return { customers, missedCount: customers[0]?.missedCount ?? 0 };
 }
-
-/**
- * Returns `[{ sellerCode, dueCount, visitedCount, orderedCount }]`: the visits due from `from` to
- * `to`, and how many of them were made, and ended in an order, on their date.
- */
-export function getVisitCoverage(database, { from, to }) {
-  return database.getAll(
-    `SELECT sellerCode, count(*) AS dueCount, count(isVisited) AS visitedCount,
-       count(sold) AS orderedCount
-     FROM (${DUE_VISITS_SQL})
-     CROSS JOIN customers ON id = customerId
-     LEFT JOIN (
-       SELECT customerId, date, 1 AS isVisited, sum(sold) AS sold
-       FROM (${buildCompletedVisitsSql('date BETWEEN $from AND $to')}) GROUP BY customerId, date
-     ) USING (customerId, date)
-     GROUP BY sellerCode ORDER BY sellerCode`,
-    buildDueVisitParameters({ from, to }),
-  );
-}
