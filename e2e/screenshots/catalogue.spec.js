@@ -53,6 +53,9 @@ test('PDF catalogue', async ({ page, backend }) => {
   await getButton(page, 'Try again').click();
   await captureScreen(page, 'catalogue-pdf-downloading', 'Downloading');
   await (await heldRequest.promise).continue();
+  // Chromium's PDF plug-in has no load event; until it draws, its picture compresses to nothing.
+  const getViewerByteCount = async () => (await page.getByTitle('PDF viewer').screenshot()).length;
+  await expect.poll(getViewerByteCount).toBeGreaterThan(30_000);
   await captureScreen(page, 'catalogue-pdf', 'Saved on this phone');
 });
 
