@@ -55,7 +55,7 @@ def test_refuses_a_date_that_contradicts_the_setting():
         parse_date("12/25/2026", "dmy")
 
 
-@pytest.mark.parametrize("text", ["2027-02-30", "2027-25-12", "46398", "04/2027", "soon"])
+@pytest.mark.parametrize("text", ["2027-02-30", "2027-25-12", "04/2027", "soon"])
 def test_refuses_text_that_is_not_a_date(text):
     with pytest.raises(CellError, match=r"is not a date\. Write it as YYYY-MM-DD"):
         parse_date(text, "")
@@ -87,3 +87,8 @@ def test_reads_a_weekday(text):
 def test_refuses_a_weekday_that_is_unclear(text):
     with pytest.raises(CellError, match="is not a weekday"):
         parse_weekday(text, "")
+
+
+def test_names_a_spreadsheet_day_number_as_the_cause():
+    with pytest.raises(CellError, match="is a spreadsheet's day number"):
+        parse_date("46398", "")

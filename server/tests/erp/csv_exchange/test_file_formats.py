@@ -110,3 +110,9 @@ def test_reads_back_whatever_a_csv_writer_wrote(texts, delimiter):
     records = read_records(enumerate(lines), delimiter, range(2, 3))
 
     assert [record.cells for record in records] == [list(row.values()) for row in rows]
+
+
+def test_reads_a_currency_in_lower_case(exchange):
+    rows, _ = exchange.read_table("company", "name,currency\nCosta Verde,eur\n")
+
+    assert rows[0].currency == "EUR"

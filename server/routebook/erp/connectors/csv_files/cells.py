@@ -90,6 +90,7 @@ def _select_value_parser(field: FieldSpec, options: CsvOptions) -> CellParser:
         "lat": numbers.parse_coordinate,
         "lng": numbers.parse_coordinate,
         "postedReceiptIds": parse_list,
+        "currency": str.upper,
     }
     parsers_by_type: dict[Any, CellParser] = {
         Decimal: partial(numbers.parse_number, decimal_separator=separator),

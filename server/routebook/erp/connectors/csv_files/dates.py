@@ -17,6 +17,8 @@ DATE_AND_TIME = re.compile(
     re.IGNORECASE | re.DOTALL,
 )
 COMPACT_DATE = re.compile(r"((?:19|20)\d\d)(\d\d)(\d\d)")
+# Its day depends on whether the workbook counts from 1900 or from 1904.
+SERIAL_DATE = re.compile(r"\d{5}(?:[.,]\d+)?")
 DATE_PART = re.compile(r"\d+|[^\W\d_]+")
 IGNORED_WORDS = {"de", "of", "st", "nd", "rd", "th"}
 # As in POSIX, 68 is 2068 and 69 is 1969.
@@ -47,6 +49,8 @@ def parse_weekday(text: str, decimal_separator: str) -> int:
 
 
 def _parse_date_and_time(text: str, date_order: str) -> datetime:
+    if SERIAL_DATE.fullmatch(text):
+        raise CellError(text, "is a spreadsheet's day number. Format the column as a date.")
     match = DATE_AND_TIME.fullmatch(text)
     readings = _find_readings(match["date"], date_order) if match else []
     if match is None or not readings:
