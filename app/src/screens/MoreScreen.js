@@ -5,8 +5,7 @@ import SignOutButton from '../components/account/SignOutButton';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
 import CountBadge from '../components/CountBadge';
-import DividedList from '../components/DividedList';
-import ListRow from '../components/ListRow';
+import LinkCard from '../components/LinkCard';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import TabHeader from '../components/TabHeader';
@@ -28,7 +27,7 @@ const CATALOGUE_LINK = {
   subtitle: 'Photos, prices and the PDF',
 };
 
-export default function MoreScreen({ navigation }) {
+export default function MoreScreen() {
   const { isManager } = useSession();
   const { appVersion } = useServices();
   const { formatInstant } = useFormatter();
@@ -49,18 +48,7 @@ export default function MoreScreen({ navigation }) {
     <Screen header={<TabHeader title="More" />}>
       <ScrollContent>
         <AccountCard />
-        <Card style={styles.links}>
-          <DividedList>
-            {links.map(({ screen, ...rowProps }) => (
-              <ListRow
-                key={screen}
-                hasChevron
-                onPress={() => navigation.navigate(screen, {})}
-                {...rowProps}
-              />
-            ))}
-          </DividedList>
-        </Card>
+        <LinkCard links={links} />
         {!isManager && (
           <Card>
             <Toggle
@@ -81,6 +69,5 @@ export default function MoreScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  links: { paddingVertical: Spacing.xs },
   version: { marginTop: Spacing.sm },
 });

@@ -1,8 +1,4 @@
-import { StyleSheet } from 'react-native';
-
-import Card from '../components/Card';
-import DividedList from '../components/DividedList';
-import ListRow from '../components/ListRow';
+import LinkCard from '../components/LinkCard';
 import QueryContent from '../components/QueryContent';
 import Screen from '../components/Screen';
 import ScoreboardPreviewCard from '../components/scoreboard/ScoreboardPreviewCard';
@@ -10,7 +6,6 @@ import ScrollContent from '../components/ScrollContent';
 import SyncNotice from '../components/sync/SyncNotice';
 import TabHeader from '../components/TabHeader';
 import { MONEY_LINKS } from '../constants/moneyLinks';
-import { Spacing } from '../constants/theme';
 import { getReportOverview } from '../db/reportOverviewQueries';
 import useFormatter from '../hooks/useFormatter';
 import useLocalQuery from '../hooks/useLocalQuery';
@@ -32,21 +27,6 @@ export default function ReportsScreen({ navigation }) {
   const { includesTax } = useReportFilters((state) => state.amountOptions);
   const query = useLocalQuery(getReportOverview, { range, previousRange, includesTax });
 
-  const renderLinks = (links) => (
-    <Card style={styles.links}>
-      <DividedList>
-        {links.map(({ screen, ...rowProps }) => (
-          <ListRow
-            key={screen}
-            hasChevron
-            onPress={() => navigation.navigate(screen, {})}
-            {...rowProps}
-          />
-        ))}
-      </DividedList>
-    </Card>
-  );
-
   const renderOverview = ({ scoreboard, todayActivity, notices }) => (
     <ScrollContent isRefreshable>
       <SyncNotice />
@@ -55,25 +35,27 @@ export default function ReportsScreen({ navigation }) {
         preset={period.preset}
         onPress={() => navigation.navigate('Scoreboard')}
       />
-      {renderLinks([
-        {
-          screen: 'Activity',
-          icon: 'pulse',
-          title: 'Activity',
-          subtitle:
-            todayActivity.orderCount > 0
-              ? `Today: ${joinDetails(formatCount(todayActivity.orderCount, 'order'), formatMoney(todayActivity.amount))}`
-              : 'Your orders, receipts and remarks',
-        },
-        {
-          screen: 'Incidents',
-          icon: 'warning',
-          tone: 'danger',
-          title: 'Incidents & warnings',
-          subtitle: describeNotices(notices),
-        },
-      ])}
-      {renderLinks(MONEY_LINKS)}
+      <LinkCard
+        links={[
+          {
+            screen: 'Activity',
+            icon: 'pulse',
+            title: 'Activity',
+            subtitle:
+              todayActivity.orderCount > 0
+                ? `Today: ${joinDetails(formatCount(todayActivity.orderCount, 'order'), formatMoney(todayActivity.amount))}`
+                : 'Your orders, receipts and remarks',
+          },
+          {
+            screen: 'Incidents',
+            icon: 'warning',
+            tone: 'danger',
+            title: 'Incidents & warnings',
+            subtitle: describeNotices(notices),
+          },
+        ]}
+      />
+      <LinkCard links={MONEY_LINKS} />
     </ScrollContent>
   );
 
@@ -83,7 +65,3 @@ export default function ReportsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { paddingVertical: Spacing.xs },
-});

@@ -1,26 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-
-import { Spacing } from '../../constants/theme';
 import useFormatter from '../../hooks/useFormatter';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
-import DividedList from '../DividedList';
 import Divider from '../Divider';
-import ListRow from '../ListRow';
+import LinkCard from '../LinkCard';
 import ScrollContent from '../ScrollContent';
 import DifferenceStats from './DifferenceStats';
 import IncidentStatusBadge from './IncidentStatusBadge';
 import QuantityComparison from './QuantityComparison';
 
 export default function IncidentDetails({ incident }) {
-  const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const { customerId, productId, order, date, note, status, rejectionReason, resolution } =
     incident;
+  const links = [
+    order && {
+      screen: 'Order',
+      params: { orderId: order.id },
+      icon: 'cart',
+      title: 'Order',
+      subtitle: joinDetails(order.erpNumber, formatDate(order.date, 'medium')),
+    },
+    {
+      screen: 'Customer',
+      params: { customerId, tab: 'incidents' },
+      icon: 'storefront',
+      title: 'Customer',
+      subtitle: incident.customerName,
+    },
+    productId && {
+      screen: 'History',
+      params: { customerId, productId },
+      icon: 'stats-chart',
+      title: 'Statistics',
+      subtitle: 'What this customer buys of the item',
+    },
+  ];
 
   return (
     <ScrollContent isRefreshable>
@@ -52,39 +69,7 @@ export default function IncidentDetails({ incident }) {
           </>
         )}
       </Card>
-      <Card style={styles.links}>
-        <DividedList>
-          {order && (
-            <ListRow
-              icon="cart"
-              title="Order"
-              subtitle={joinDetails(order.erpNumber, formatDate(order.date, 'medium'))}
-              hasChevron
-              onPress={() => navigation.navigate('Order', { orderId: order.id })}
-            />
-          )}
-          <ListRow
-            icon="storefront"
-            title="Customer"
-            subtitle={incident.customerName}
-            hasChevron
-            onPress={() => navigation.navigate('Customer', { customerId, tab: 'incidents' })}
-          />
-          {Boolean(productId) && (
-            <ListRow
-              icon="stats-chart"
-              title="Statistics"
-              subtitle="What this customer buys of the item"
-              hasChevron
-              onPress={() => navigation.navigate('History', { customerId, productId })}
-            />
-          )}
-        </DividedList>
-      </Card>
+      <LinkCard links={links} />
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { paddingVertical: Spacing.xs },
-});
