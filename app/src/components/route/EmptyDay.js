@@ -18,7 +18,7 @@ export default function EmptyDay({ day: { date, nextVisitDay, otherRouteCount },
         ? 'tomorrow'
         : `on ${formatDay(nextVisitDay.date)}`;
     const customers = formatCount(nextVisitDay.dueCount, 'customer');
-    return `Your next visits are ${day}: ${customers}${route ? ` on ${route.name}` : ''}.`;
+    return `Your next visits are ${day}:\n${customers}${route ? ` on ${route.name}` : ''}.`;
   }
 
   return (

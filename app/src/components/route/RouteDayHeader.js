@@ -16,6 +16,7 @@ import RoutePickerSheet, { ALL_ROUTES_NAME } from './RoutePickerSheet';
 import WeekStrip from './WeekStrip';
 
 const MIN_WIDTH_FOR_FULL_HEADER = 360;
+const MAX_LARGE_TITLE_LENGTH = 12;
 
 /** The route, date and week of Route day. `routeDay` comes from useRouteDay. */
 export default function RouteDayHeader({ routeDay, onOpenPlan, onAddCustomer }) {
@@ -70,7 +71,7 @@ export default function RouteDayHeader({ routeDay, onOpenPlan, onAddCustomer }) 
           </AppText>
           <Row gap="xs">
             <AppText
-              variant={isNarrow ? 'heading' : 'title'}
+              variant={isNarrow || routeName.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
               numberOfLines={1}
               adjustsFontSizeToFit
               minimumFontScale={0.7}
