@@ -33,6 +33,10 @@ class BackOfficePage(admin.ModelAdmin[Any]):
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
 
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
+        # PostgreSQL cannot compare a NUL character.
+        return "\x00" not in value and super().lookup_allowed(lookup, value, request)
+
     def get_action_choices(self, request: HttpRequest, default_choices: Any = None) -> Any:
         return super().get_action_choices(request, [("", "Choose\N{HORIZONTAL ELLIPSIS}")])
 

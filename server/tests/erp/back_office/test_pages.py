@@ -76,6 +76,10 @@ def test_synced_records_are_read_only(office, customer, path):
     assert Customer.objects.get().name == customer.name
 
 
+def test_a_filter_value_with_a_nul_character_gets_a_400(office):
+    assert office.get("/admin/sales/order/?seller_code=%00").status_code == 400
+
+
 def test_the_overview_explains_the_first_step(office):
     assert "No exchange has finished yet" in office.get("/admin/").text
 
