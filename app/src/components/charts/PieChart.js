@@ -14,6 +14,7 @@ import ChartCanvas from './ChartCanvas';
 const RADIUS = 72;
 const INNER_RADIUS = 48;
 const SELECTION_OFFSET = 4;
+const MAX_LARGE_TEXT_LENGTH = 8;
 const FULL_TURN = 2 * Math.PI;
 
 const layOutSlices = pie()
@@ -30,6 +31,7 @@ export default function PieChart({ points, summary }) {
   const slices = layOutSlices(points);
   const selectedIndex = touchedIndex < points.length ? touchedIndex : 0;
   const selectedPoint = points[selectedIndex];
+  const centreText = selectedPoint ? formatWholeMoney(selectedPoint.amount) : '–';
   const getColor = (index) => colors[points[index].isOther ? 'seriesMuted' : `series${index + 1}`];
   const getRadius = (index) => RADIUS - (index === selectedIndex ? 0 : SELECTION_OFFSET);
 
@@ -67,8 +69,13 @@ export default function PieChart({ points, summary }) {
         ))}
       </Svg>
       <View style={styles.centre}>
-        <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1}>
-          {selectedPoint ? formatWholeMoney(selectedPoint.amount) : '–'}
+        <AppText
+          variant={centreText.length > MAX_LARGE_TEXT_LENGTH ? 'captionStrong' : 'label'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1}
+        >
+          {centreText}
         </AppText>
         <AppText
           variant="caption"
@@ -120,7 +127,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: RADIUS - INNER_RADIUS + 5,
+    paddingHorizontal: RADIUS - INNER_RADIUS + 3,
   },
   legend: { flexGrow: 1, flexBasis: 140, maxWidth: 320 },
   legendRow: { gap: 6 },
