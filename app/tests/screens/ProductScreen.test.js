@@ -38,7 +38,7 @@ test('the sheet shows rates, tax, packaging, logistics and synced stock', async 
     '8.4 kg',
     'Ambient',
     '120 units · 5 packs of 24',
-    /^Last synced · /,
+    /^Last synced · Unchanged since /,
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }

@@ -36,7 +36,8 @@ export default function ProductStockCard({ product }) {
         title={describeStock(product, formatter)}
         subtitle={joinDetails(
           'Last synced',
-          product.stockAt && formatter.formatInstant(product.stockAt, today),
+          // The server keeps the earlier stockAt for as long as the ERP reports the same stock.
+          product.stockAt && `Unchanged since ${formatter.formatInstant(product.stockAt, today)}`,
         )}
       />
       <LiveStockResult liveStock={liveStock} />
