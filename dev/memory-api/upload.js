@@ -80,6 +80,9 @@ export function createRecordUploader(erp) {
     const initialStatus = getInitialStatus(store, kind, record, storedRecord);
     uploadedContents.set(contentKey, record);
     storeRecord(store, kind, { ...SERVER_FIELDS[kind], ...record, ...initialStatus });
+    // The ERP may have answered this id before; a new version of the result applies it.
+    const earlierResult = store.getRow('results', { kind, id: record.id });
+    if (earlierResult) store.upsertRow('results', earlierResult);
     if (initialStatus.status === 'Sent') {
       erp.receiveDocument({ kind, id: record.id, syncVersion: record.syncVersion, data: record });
     }

@@ -7,6 +7,7 @@ import { startCommandRunner } from '../stack/commandRunner';
 import { createDatabaseIfMissing } from '../stack/databases';
 import { readServerEnvironment } from '../stack/environment';
 import { LOOPBACK_HOST } from '../stack/httpServer';
+import { uploadPastOrders } from '../stack/pastOrders';
 import { DATA_DIRECTORY, DEV_DIRECTORY, PYTHON, SERVER_DIRECTORY } from '../stack/paths';
 import { checkServerPrerequisites, PrerequisiteError } from '../stack/prerequisites';
 import {
@@ -78,7 +79,9 @@ runScript(async () => {
     ERP_URL: erp.url,
     ...baseEnv,
   };
-  const { logins } = createDemoCompany({ today: toCalendarDate(new Date()), historyMonths: 0 });
+  const today = toCalendarDate(new Date());
+  const company = createDemoCompany({ today });
+  const { logins } = company;
 
   console.log('Preparing the database and importing the demo company...');
   await mkdir(DATA_DIRECTORY, { recursive: true });
@@ -91,8 +94,10 @@ runScript(async () => {
       await waitForUrl(`${erp.url}/health`, signal);
       await runner.runManagementCommand('run_erp_exchange');
       await runner.stop();
+      await waitForUrl(`${api.url}/health`, signal);
+      await uploadPastOrders({ apiUrl: api.url, company, today });
     },
-    readyUrls: [`${api.url}/health`, `${preview.url}/status`],
+    readyUrls: [`${preview.url}/status`],
     addresses: {
       'Browser preview': preview.url,
       'Metro for phones': phone.url,

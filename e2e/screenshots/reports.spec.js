@@ -1,5 +1,7 @@
+import { recordPastResults, uploadPastOrders } from '../../dev/stack/pastOrders';
 import {
   captureScreen,
+  createDemoCompany,
   createDemoOrder,
   createDemoReceipt,
   createDemoRemark,
@@ -14,6 +16,7 @@ import {
   setQueryFault,
   signIn,
   test,
+  TEST_TODAY,
 } from '../support';
 import {
   chooseOption,
@@ -23,7 +26,6 @@ import {
   openCustomerTab,
   openReport,
 } from '../support/reportActions';
-import { uploadRecentOrders } from '../support/reportActivity';
 
 async function captureWhenVisible(locator, name) {
   await expect(locator).toBeVisible();
@@ -34,6 +36,13 @@ const captureSheet = (page, name) => captureWhenVisible(page.getByRole('dialog')
 
 async function scrollToTop(locator) {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+async function addPastOrders({ apiUrl, erp, runExchange }) {
+  const company = createDemoCompany({ today: TEST_TODAY });
+  recordPastResults({ erp, company, today: TEST_TODAY });
+  await runExchange();
+  await uploadPastOrders({ apiUrl, company, today: TEST_TODAY });
 }
 
 test("the manager's scoreboard", async ({ page }) => {
@@ -100,7 +109,7 @@ test("a customer's history", async ({ page }) => {
 });
 
 test('activity', async ({ page, backend, api }) => {
-  await uploadRecentOrders(backend);
+  await addPastOrders(backend);
   await api.upload({
     orders: [createDemoOrder()],
     receipts: [createDemoReceipt()],
@@ -123,7 +132,7 @@ test('activity', async ({ page, backend, api }) => {
 });
 
 test("the manager's activity, incidents and warnings", async ({ page, backend }) => {
-  await uploadRecentOrders(backend);
+  await addPastOrders(backend);
   await signIn(page, LOGINS.manager);
   await openTab(page, 'Activity');
   await captureWhenVisible(getVisibleText(page, 'Visit coverage'), 'activity-manager');

@@ -7,7 +7,9 @@ import {
   LOGINS,
   SCENARIO_CUSTOMERS,
   SCENARIO_PRODUCTS,
+  TEST_TODAY,
 } from '../../dev/fixtures';
+import { createPastOrders, createPastResult } from '../../dev/fixtures/pastOrders';
 
 const listStatuses = (results) => results.map(({ status }) => status);
 
@@ -174,6 +176,22 @@ export function describeUpload(backend) {
     await backend.runExchange();
 
     expect(listStatuses(await session.upload({ orders: [createDemoOrder()] }))).toEqual(['Sent']);
+  });
+
+  test('an order that the ERP has already answered takes that result and is not booked', async () => {
+    const order = createPastOrders(backend.company, TEST_TODAY).find(
+      ({ sellerCode }) => sellerCode === 'S01',
+    );
+    backend.erp.upsertRow('results', createPastResult(order));
+    await backend.runExchange();
+
+    await session.upload({ orders: [order] });
+    await backend.runExchange();
+
+    expect((await session.download()).tables.orders).toMatchObject([
+      { status: 'Accepted', isInvoiced: true },
+    ]);
+    expect(backend.erp.listBookedDocuments('order')).toEqual([]);
   });
 
   test('a manager gets 403', async () => {
