@@ -33,7 +33,7 @@ class BackOfficePage(admin.ModelAdmin[Any]):
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
 
-    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest | None = None) -> bool:
+    def lookup_allowed(self, lookup: str, value: str, request: Any = None) -> bool:
         # PostgreSQL cannot compare a NUL character.
         return "\x00" not in value and super().lookup_allowed(lookup, value, request)
 
