@@ -6,7 +6,7 @@ import pytest
 from routebook.erp.connectors.csv_files import pages
 from routebook.erp.errors import ErpResponseError
 from routebook.erp.registry import open_connector
-from tests.erp.csv_exchange.exports import fetch_pages, read_batch
+from tests.erp.csv_exchange.exports import FIRST_EXPORT_TIME, fetch_pages, read_batch
 
 ROUTES = "id,name\nR1,North\nR2,South\n"
 
@@ -87,6 +87,15 @@ def test_reads_only_the_files_that_changed(exchange):
     exchange.export_table("sellers", "code,name\nS1,Marta\n")
 
     assert list_tables(fetch_pages(cursor)) == ["sellers"]
+
+
+def test_reads_a_file_that_a_copy_with_preserved_times_delivers_after_the_manifest(exchange):
+    exchange.export_table("routes", ROUTES)
+    cursor = fetch_pages()[-1].cursor
+    exchange.next_time = FIRST_EXPORT_TIME
+    exchange.write_file("routes.csv", ROUTES.replace("South", "Harbour"))
+
+    assert list_tables(fetch_pages(cursor)) == ["routes"]
 
 
 def test_reads_the_history_again_when_the_customers_change(exchange):

@@ -59,7 +59,21 @@ def test_reports_a_customer_id_that_lost_its_leading_zeros(exchange, list_errors
     ]
 
 
-def test_carries_on_after_an_unreadable_file(exchange, list_errors):
+def test_reports_a_row_that_would_replace_an_earlier_one_with_its_key(exchange, list_errors):
+    exchange.export_table(
+        "debts",
+        "customerId,id,invoiceNo,issueDate,dueDate,amount,postedReceiptIds\n"
+        "C1,F7,F7,2027-01-04,2027-02-03,50,\n"
+        "C2,F7,F7,2027-01-04,2027-02-03,20,\n"
+        "C1,F7,F7,2027-01-04,2027-03-05,50,\n",
+    )
+
+    assert list_errors() == [
+        "debts.csv, line 4, column id: Line 2 has the same key. Only the last is imported."
+    ]
+
+
+def test_continues_after_an_unreadable_file(exchange, list_errors):
     exchange.write_file("sellers.csv", "number\n1\n")
     exchange.write_file("routes.csv", "id,name\n1,North\n")
     exchange.write_file("photos/P1.png", "<html>")

@@ -84,6 +84,12 @@ def test_an_unquoted_line_break_skips_only_that_row(import_customers):
     assert list_customers("name") == ["Inn 10", "Bar 11", "Inn 12", "Inn 13", "Inn 14"]
 
 
+def test_a_cut_file_deletes_nothing_when_a_split_row_makes_up_its_count(import_customers):
+    import_customers(HEADER + "".join(LINES[:4]).replace("Bar 11", "Bar\n11"), 5)
+
+    assert list_customers() == ALL_IDS
+
+
 def test_a_bad_row_with_a_readable_key_does_not_stop_a_deletion(import_customers):
     import_customers(HEADER + "".join(LINES[:4]).replace("Bar 11", "Bar, Ltd"), 4)
 

@@ -29,6 +29,13 @@ def test_decodes_a_file_whose_first_accent_comes_late(exchange, encoding):
     assert read_routes(exchange, content.encode(encoding))[-1] == ("2", "Peña")
 
 
+@pytest.mark.parametrize("row_id", ["1", "12", "123"])
+def test_decodes_utf_8_when_the_sample_ends_inside_a_character(exchange, row_id):
+    content = f"id,name\n{row_id},a\n" + f"2,{'€' * 250}\n" * 400
+
+    assert read_routes(exchange, content)[-1] == ("2", "€" * 250)
+
+
 def test_decodes_another_encoding_when_the_setting_names_it(exchange, settings):
     settings.ERP_CSV_ENCODINGS = ["windows-1250"]
 

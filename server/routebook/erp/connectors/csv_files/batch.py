@@ -54,7 +54,7 @@ class Batch:
             if file is None:
                 raise FileError(entry.file, f"{self.manifest_name} lists it, but it is missing.")
             if entry.bytes not in (None, file.size):
-                raise self._describe_mismatch(file, f"{file.size} bytes", entry.bytes)
+                raise self._build_mismatch_error(file, f"{file.size} bytes", entry.bytes)
             if file.path in tables_by_path:
                 entries[tables_by_path[file.path]] = entry
         return entries
@@ -69,12 +69,14 @@ class Batch:
         # An unquoted line break splits one row into several malformed ones.
         if not 0 <= reader.row_count - expected_count <= reader.malformed_count:
             file = self.files[reader.table]
-            raise self._describe_mismatch(file, f"{reader.row_count} rows", expected_count)
+            raise self._build_mismatch_error(file, f"{reader.row_count} rows", expected_count)
 
     def _get_file_name(self, table: str) -> str:
         return self.options.mappings[table].file or f"{table}.csv"
 
-    def _describe_mismatch(self, file: InputFile, actual: str, expected: int | None) -> FileError:
+    def _build_mismatch_error(
+        self, file: InputFile, actual: str, expected: int | None
+    ) -> FileError:
         return FileError(
             file.path.name,
             f"the file has {actual}, but {self.manifest_name} says {expected}. It is cut off, "

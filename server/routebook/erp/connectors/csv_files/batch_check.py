@@ -3,6 +3,8 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 
+from pydantic.alias_generators import to_camel
+
 from routebook.erp.connectors.csv_files.batch import Batch
 from routebook.erp.connectors.csv_files.errors import FileError
 from routebook.erp.connectors.csv_files.fields import DATA_SCHEMAS
@@ -16,6 +18,8 @@ from routebook.erp.schemas import TABLE_SCHEMAS, CustomerChildRow, FeedRow
 from routebook.erp.validation import validate_rows
 
 FILE_SIGNATURE_BYTES = 16
+
+RowKey = tuple[str, ...]
 
 
 @dataclass
@@ -44,7 +48,7 @@ class BatchCheck:
         self.customer_ids: set[str] | None = None
 
     def list_findings(self) -> Iterator[Finding]:
-        """Unlike an import, carry on after a file that cannot be read."""
+        """Unlike an import, continue after a file that cannot be read."""
         yield from self._check_manifest()
         for table in self.batch.files:
             try:
@@ -72,13 +76,14 @@ class BatchCheck:
         reader = self.batch.open_table(table)
         summary = FileSummary(reader.file_name)
         customer_ids: set[str] = set()
+        first_lines: dict[RowKey, int] = {}
         is_snapshot = False
         for page in read_pages(self.batch, reader, self.expected_counts.get(table)):
             is_snapshot = table in page.snapshot_tables
             if table == "customers":
                 rows = [*page.tables.get(table, ()), *(error.row for error in page.row_errors)]
                 customer_ids.update(row.get("id", "") for row in rows)
-            for outcome in self._validate_page(table, page):
+            for outcome in self._validate_page(table, page, first_lines):
                 summary.valid_count += isinstance(outcome, ValidRow)
                 summary.skipped_count += isinstance(outcome, RowError)
                 yield outcome
@@ -87,7 +92,10 @@ class BatchCheck:
         summary.notes = self._list_notes(reader, is_snapshot)
         yield summary
 
-    def _validate_page(self, table: str, page: ChangePage) -> Iterator[ValidRow | RowError]:
+    def _validate_page(
+        self, table: str, page: ChangePage, first_lines: dict[RowKey, int]
+    ) -> Iterator[ValidRow | RowError]:
+        """`first_lines` holds the line of each key that the file has had so far."""
         rows = page.tables.get(table) or page.results or list(filter(None, [page.company]))
         locations = page.locations.get(table, ())
         errors = list(page.row_errors)
@@ -98,6 +106,12 @@ class BatchCheck:
             elif isinstance(outcome, CustomerChildRow) and self._is_orphan(outcome):
                 message = f"No customer has the id {outcome.customer_id!r}."
                 errors.append(RowError(table, message, "customerId", location=location))
+            elif (key := _get_unique_key(table, outcome)) and (
+                first_lines.setdefault(key, location.line) != location.line
+            ):
+                message = f"Line {first_lines[key]} has the same key. Only the last is imported."
+                field_name = to_camel(outcome.key_fields[-1])
+                errors.append(RowError(table, message, field_name, location=location))
             else:
                 yield ValidRow(table, outcome)
         yield from sorted(errors, key=lambda error: error.location.line if error.location else 0)
@@ -143,3 +157,10 @@ class BatchCheck:
         paths = [path for path in batch.directory.entries if path.is_file() and path not in used]
         if paths:
             yield f"Ignored files: {', '.join(path.name for path in paths)}."
+
+
+def _get_unique_key(table: str, row: FeedRow) -> RowKey | None:
+    """Results may repeat, and the keys of history and invoice lines are too many to keep."""
+    if table not in TABLE_SCHEMAS or row.identity_fields:
+        return None
+    return tuple(getattr(row, name) for name in row.key_fields)

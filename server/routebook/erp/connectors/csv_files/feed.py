@@ -12,7 +12,7 @@ from routebook.erp.connectors.csv_files.batch import Batch
 from routebook.erp.connectors.csv_files.errors import FileError
 from routebook.erp.connectors.csv_files.fields import DATA_SCHEMAS, MANIFEST
 from routebook.erp.connectors.csv_files.input_files import CATALOGUE_FILE_NAME
-from routebook.erp.connectors.csv_files.pages import get_export_time, read_pages
+from routebook.erp.connectors.csv_files.pages import read_pages
 from routebook.erp.protocol import ChangePage
 from routebook.erp.schemas import CustomerChildRow
 
@@ -20,12 +20,14 @@ EXPORT_TIMEOUT_MINUTES = 30
 
 
 def read_changes(batch: Batch, cursor: str) -> Iterator[ChangePage]:
-    """The cursor is JSON with a fingerprint of the manifest and of each imported file."""
+    """The cursor is JSON with a fingerprint of the whole batch and of each imported file."""
     if batch.manifest is None or batch.find_unpublished_files():
         _check_export_is_running(batch)
         return
     imported = json.loads(cursor or "{}")
-    fingerprints = {MANIFEST: _create_fingerprint(batch, batch.manifest.version)}
+    # A copy that preserves modification times can deliver a table after its manifest.
+    versions = [file.version for file in (batch.manifest, *batch.files.values())]
+    fingerprints = {MANIFEST: _create_fingerprint(batch, versions)}
     if fingerprints[MANIFEST] == imported.get(MANIFEST):
         return
 
@@ -55,8 +57,8 @@ def _check_export_is_running(batch: Batch) -> None:
     files = batch.find_unpublished_files()
     if not files:
         return
-    latest_file = max(files, key=get_export_time)
-    if timezone.now() - get_export_time(latest_file) > timedelta(minutes=EXPORT_TIMEOUT_MINUTES):
+    latest_file = max(files, key=lambda file: file.modified_ns)
+    if timezone.now() - latest_file.modified_at > timedelta(minutes=EXPORT_TIMEOUT_MINUTES):
         raise FileError(
             latest_file.path.name,
             f"no {batch.manifest_name} has followed it within {EXPORT_TIMEOUT_MINUTES} minutes. "

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from pathlib import Path
 from urllib.parse import unquote
 
@@ -30,6 +31,10 @@ class InputFile:
     @property
     def version(self) -> str:
         return f"{self.modified_ns}-{self.size}"
+
+    @property
+    def modified_at(self) -> datetime:
+        return datetime.fromtimestamp(self.modified_ns // 10**9, UTC)
 
     def check_size(self, max_bytes: int) -> None:
         if self.size > max_bytes:

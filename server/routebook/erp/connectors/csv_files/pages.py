@@ -1,13 +1,11 @@
 """Turns one file of a batch into pages of the change feed."""
 
 from collections.abc import Iterator
-from datetime import UTC, datetime
 from itertools import islice
 from typing import Any
 
 from routebook.erp.connectors.csv_files.batch import Batch
 from routebook.erp.connectors.csv_files.errors import FileError
-from routebook.erp.connectors.csv_files.input_files import InputFile
 from routebook.erp.connectors.csv_files.table_reader import LocatedRow, TableReader
 from routebook.erp.protocol import ChangePage, RowError
 from routebook.erp.schemas import TABLE_SCHEMAS
@@ -33,14 +31,10 @@ def read_pages(
         yield ChangePage(cursor="", snapshot_tables=[table])
 
 
-def get_export_time(file: InputFile) -> datetime:
-    return datetime.fromtimestamp(file.modified_ns // 10**9, UTC)
-
-
 def _add_stock_times_and_photos(
     items: Iterator[LocatedRow | RowError], batch: Batch
 ) -> Iterator[LocatedRow | RowError]:
-    export_time = get_export_time(batch.files["products"])
+    export_time = batch.files["products"].modified_at
     photos = batch.directory.list_photos()
     for item in items:
         if not isinstance(item, RowError):

@@ -1,7 +1,6 @@
 """Looks a product's stock up in the last export."""
 
 from routebook.erp.connectors.csv_files.batch import Batch
-from routebook.erp.connectors.csv_files.pages import get_export_time
 from routebook.erp.errors import ErpResponseError, ErpUnavailableError
 from routebook.erp.protocol import RowError, StockLevel
 from routebook.erp.schemas import ProductRow
@@ -28,4 +27,4 @@ def read_stock(batch: Batch, product_id: str) -> StockLevel | None:
         raise ErpResponseError(f"{format_source(product)}: {product.message}")
     if product is None or product.stock is None:
         return None
-    return StockLevel(product.stock, product.stock_at or get_export_time(file), is_live=False)
+    return StockLevel(product.stock, product.stock_at or file.modified_at, is_live=False)

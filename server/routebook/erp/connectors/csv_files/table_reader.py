@@ -70,15 +70,19 @@ class TableReader:
         return row, errors
 
     def _skip_malformed_record(self, record: Record, location: SourceLocation) -> RowError:
-        """Cells may have shifted, so a key is trusted only in the leading columns."""
         self.malformed_count += 1
         key_columns = [column for column in self.columns if column[0] in self.key_names]
         key_indexes = {index for _, index, _ in key_columns}
-        is_key_intact = len(key_columns) == len(self.key_names) and max(key_indexes) < len(
-            key_indexes
-        ) < len(record.cells)
+        # Cells may have shifted, so a key is trusted only in the leading columns.
+        is_key_intact = (
+            len(key_columns) == len(self.key_names)
+            and key_indexes == set(range(len(key_indexes)))
+            and len(record.cells) > len(key_indexes)
+        )
+        # A short record may be one part of a split row, which can make up for a missing row.
+        is_short = len(record.cells) < self.header.get_cell_counts().start
+        self.has_unidentified_rows |= is_short or not is_key_intact
         if not is_key_intact:
-            self.has_unidentified_rows = True
             return RowError(self.table, record.problem, location=location)
         key, _ = self._parse_cells(record.cells, key_columns)
         return RowError(self.table, record.problem, row=key, location=location)
