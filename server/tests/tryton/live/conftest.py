@@ -1,18 +1,22 @@
 import json
 import os
 from contextlib import closing
+from datetime import UTC, datetime
 from pathlib import Path
 
 import httpx
 import pytest
 
+from routebook.erp.connectors import tryton_connector
 from routebook.erp.connectors.tryton.client import TrytonClient
+from routebook.erp.connectors.tryton.cursor import Cursor
 from routebook.erp.connectors.tryton.rpc import RpcSession
 from routebook.erp.registry import open_connector
 from tests.tryton.live.feed import Feed
 from tests.tryton.live.office import Office
 
 LOGINS = json.loads((Path(__file__).parents[4] / "dev/tryton/logins.json").read_text())
+TIMEOUT_SECONDS = 120
 
 
 @pytest.fixture
@@ -22,7 +26,10 @@ def tryton_url(worker_id):
 
 
 @pytest.fixture(autouse=True)
-def _configure_tryton(settings, tryton_url):
+def _configure_tryton(settings, monkeypatch, tryton_url):
+    # A sign-in on a loaded machine can outlast the time that a seller would wait for stock.
+    monkeypatch.setattr(tryton_connector, "STOCK_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+    settings.TRYTON_TIMEOUT_SECONDS = TIMEOUT_SECONDS
     settings.ERP_CONNECTOR = "tryton"
     settings.TRYTON_URL = tryton_url
     settings.TRYTON_DATABASE = LOGINS["database"]
@@ -35,7 +42,7 @@ def _configure_tryton(settings, tryton_url):
 def office(tryton_url):
     url = f"{tryton_url}/{LOGINS['database']}/rpc/"
     with closing(RpcSession(url=url, **LOGINS["admin"])) as session:
-        office = Office(TrytonClient(session, timeout_seconds=60))
+        office = Office(TrytonClient(session, TIMEOUT_SECONDS))
         yield office
         office.archive_created_records()
 
@@ -57,14 +64,16 @@ def product_id(office):
 
 
 @pytest.fixture
-def take_cursor(office, connector):
+def create_cursor(connector):
     """Return a function whose cursor excludes everything that was done before the call."""
 
-    def take():
-        office.wait_for_next_second()
-        return Feed(connector).cursor
+    def create_current_cursor():
+        cursor = Cursor.model_validate_json(Feed(connector).cursor)
+        # The Date header has a resolution of one second, and Tryton runs on this machine's clock.
+        cursor.read_at = datetime.now(UTC)
+        return cursor.model_dump_json()
 
-    return take
+    return create_current_cursor
 
 
 @pytest.fixture

@@ -16,8 +16,8 @@ def test_an_order_that_awaits_its_first_shipment_is_no_incident(connector):
     assert Feed(connector).rows["incidents"] == []
 
 
-def test_a_short_delivery_is_an_open_incident(office, connector, customer_id, order, take_cursor):
-    cursor = take_cursor()
+def test_a_short_delivery_is_an_open_incident(office, connector, customer_id, order, create_cursor):
+    cursor = create_cursor()
     office.ship(customer_id, 6)
 
     [incident] = Feed(connector, cursor).rows["incidents"]
@@ -27,10 +27,10 @@ def test_a_short_delivery_is_an_open_incident(office, connector, customer_id, or
 
 
 @pytest.mark.usefixtures("order")
-def test_delivering_the_rest_removes_the_incident(office, connector, customer_id, take_cursor):
+def test_delivering_the_rest_removes_the_incident(office, connector, customer_id, create_cursor):
     office.ship(customer_id, 6)
     [incident] = Feed(connector).rows["incidents"]
-    cursor = take_cursor()
+    cursor = create_cursor()
     office.ship(customer_id, 4)
 
     feed = Feed(connector, cursor)

@@ -195,11 +195,36 @@ def test_a_sale_cancelled_by_the_office_is_not_booked_again(
     assert list_sale_states(office, customer_id) == ["cancelled"]
 
 
+def test_a_later_version_cancels_the_reopened_sale_of_an_earlier_one(
+    office, connector, customer_id, order, lose_response
+):
+    lose_response("model.sale.sale.quote")
+    with pytest.raises(ErpUnavailableError):
+        connector.send_document(order)
+    office.press("sale.sale", office.list_sales(customer_id)[0]["id"], "cancel", "draft")
+
+    assert connector.send_document(revise_document(order)).status == "Accepted"
+    assert list_sale_states(office, customer_id) == ["cancelled", "processing"]
+
+
+def test_a_create_that_commits_during_its_retry_leaves_one_sale(
+    office, connector, customer_id, order, intercept_call
+):
+    def create_twice(forward):
+        forward()
+        return forward()
+
+    intercept_call("model.sale.sale.create", create_twice)
+
+    assert connector.send_document(order).status == "Accepted"
+    assert list_sale_states(office, customer_id) == ["processing"]
+
+
 def test_posting_the_invoice_marks_the_order_invoiced(
-    office, connector, customer_id, order, take_cursor
+    office, connector, customer_id, order, create_cursor
 ):
     connector.send_document(order)
-    cursor = take_cursor()
+    cursor = create_cursor()
     office.post_sale_invoices(customer_id)
 
     assert Feed(connector, cursor).get_row("results", order.id).is_invoiced

@@ -45,6 +45,7 @@ def test_a_service_has_no_stock(office, connector):
     product_id = office.create_product(type="service")
 
     assert Feed(connector).get_row("products", product_id).stock is None
+    assert connector.fetch_stock(product_id) is None
 
 
 def test_a_product_that_is_no_longer_salable_is_inactive(office, connector, product_id):
@@ -93,8 +94,8 @@ def test_an_unknown_product_has_no_stock_or_photo(connector, unknown_id):
     assert (connector.fetch_stock(unknown_id), connector.fetch_photo(unknown_id)) == (None, None)
 
 
-def test_a_new_image_is_announced_and_served(office, connector, product_id, take_cursor):
-    cursor = take_cursor()
+def test_a_new_image_is_announced_and_served(office, connector, product_id, create_cursor):
+    cursor = create_cursor()
     office.create("product.image", template=office.get_template_id(product_id), image=ONE_PIXEL_GIF)
 
     assert Feed(connector, cursor).get_row("products", product_id).photo_version

@@ -58,9 +58,9 @@ def test_a_cheque_number_reaches_the_statement_line(office, connector, customer_
 
 
 def test_the_debt_lists_the_receipt_that_its_paid_amount_includes(
-    connector, debt_id, receipt, take_cursor
+    connector, debt_id, receipt, create_cursor
 ):
-    cursor = take_cursor()
+    cursor = create_cursor()
     connector.send_document(receipt)
 
     feed = Feed(connector, cursor)
@@ -98,6 +98,19 @@ def test_a_later_version_of_an_accepted_receipt_pays_nothing(office, connector, 
 
     assert connector.send_document(revise_document(receipt)).status == "Accepted"
     assert office.get_amount_to_pay(debt_id) == 60
+
+
+def test_a_later_version_replaces_the_reopened_statements_of_an_earlier_one(
+    office, connector, customer_id, receipt, lose_response
+):
+    lose_response("model.account.statement.validate_statement")
+    with pytest.raises(ErpUnavailableError):
+        connector.send_document(receipt)
+    for statement in office.list_statements(customer_id):
+        office.press("account.statement", statement["id"], "cancel", "draft")
+
+    assert connector.send_document(revise_document(receipt)).status == "Accepted"
+    assert list_statement_states(office, customer_id) == ["posted", "posted"]
 
 
 def test_a_receipt_for_more_than_is_left_is_rejected(office, connector, debt_id, receipt):

@@ -94,7 +94,11 @@ def _build_customer(party: Record, assignment: dict[str, Any], last_sale_date: d
     )
     contacts = _index_contact_mechanisms(party["contact_mechanisms."])
     latitude, _, longitude = contacts.get("coordinates", "").partition(",")
-    has_visit_day = assignment["visitDay"] is not None
+    frequency_weeks = assignment["frequencyWeeks"]
+    anchor_date: str | date | None = contacts.get("anchor date")
+    if assignment["visitDay"] is not None:
+        frequency_weeks = 1 if frequency_weeks is None else frequency_weeks
+        anchor_date = anchor_date or party["create_date"].date()
     locality = " ".join(filter(None, [address.get("postal_code"), address.get("city")]))
     street_lines = (address.get("street") or "").splitlines()
     return assignment | {
@@ -112,19 +116,13 @@ def _build_customer(party: Record, assignment: dict[str, Any], last_sale_date: d
         "openHours": contacts.get("opening hours"),
         "deliveryNotes": contacts.get("delivery notes"),
         "visitOrder": contacts.get("visit order"),
-        "frequencyWeeks": _choose_default(assignment["frequencyWeeks"], 1, has_visit_day),
-        "anchorDate": _choose_default(
-            contacts.get("anchor date"), party["create_date"].date(), has_visit_day
-        ),
+        "frequencyWeeks": frequency_weeks,
+        "anchorDate": anchor_date,
         "creditLimit": party["credit_limit_amount"],
         "lastSaleDate": last_sale_date,
         "paymentTerms": (party["customer_payment_term."] or {}).get("name"),
         "priceListId": party["sale_price_list"],
     }
-
-
-def _choose_default(value: Any, default: Any, has_visit_day: bool) -> Any:
-    return default if value is None and has_visit_day else value
 
 
 def _index_contact_mechanisms(mechanisms: list[Record]) -> dict[str, str]:

@@ -7,7 +7,7 @@ from typing import Any
 
 from routebook.erp.connectors.tryton.client import INCLUDE_INACTIVE, Record, TrytonClient
 from routebook.erp.connectors.tryton.references import (
-    format_reference_prefix,
+    build_attempts_clause,
     parse_record_id,
     parse_reference,
 )
@@ -29,7 +29,7 @@ def format_incident(client: TrytonClient, incident: Mapping[str, Any]) -> str:
         f"Amount difference: {incident['amountDiff']}",
     ]
     if order_id := incident.get("orderId"):
-        sale_domain = [("reference", "like", f"{format_reference_prefix(order_id)}%")]
+        sale_domain = [build_attempts_clause("reference", order_id)]
         sale = client.find_latest("sale.sale", sale_domain, ["number"])
         lines.append(f"Sale: {sale['number'] if sale else order_id}")
     return "\n".join([*lines, incident.get("note", "")])

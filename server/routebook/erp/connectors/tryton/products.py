@@ -15,7 +15,12 @@ from routebook.erp.connectors.tryton.files import IMAGE_FIELDS, choose_image, fo
 from routebook.erp.connectors.tryton.measures import TaxTable, UnitTable, convert_float
 from routebook.erp.connectors.tryton.pages import PageBuilder
 from routebook.erp.connectors.tryton.prices import PriceLists, get_tax_ids
-from routebook.erp.connectors.tryton.stock import build_stock_context, fetch_moved_product_ids
+from routebook.erp.connectors.tryton.stock import (
+    STOCK_FIELDS,
+    build_stock_context,
+    fetch_moved_product_ids,
+    has_stock,
+)
 from routebook.erp.protocol import ChangePage, Row
 
 FAMILIES_BRANCH = "Families"
@@ -25,13 +30,14 @@ STORAGE_BRANCH = "Storage"
 DISCOUNTED_STOCK_BRANCH = "Discounted stock"
 
 TEMPLATE_FIELDS = [
-    *("active", "name", "type", "consumable", "salable", "categories", "default_uom", "sale_uom"),
+    *("active", "name", "salable", "categories", "default_uom", "sale_uom"),
     *("weight", "weight_uom", "account_category.customer_taxes_used"),
 ]
 PRODUCT_FIELDS = [
-    *("active", "code", "list_price_used", "quantity", "identifiers.type", "identifiers.code"),
+    *("active", "code", "list_price_used", "identifiers.type", "identifiers.code"),
     *(f"template.{name}" for name in TEMPLATE_FIELDS),
     *IMAGE_FIELDS,
+    *STOCK_FIELDS,
 ]
 PRODUCT_RELATIONS = ("template", "template.images", "identifiers")
 # A product that is no longer salable keeps its sale unit. It stays, inactive, to name its history.
@@ -98,7 +104,7 @@ class ProductReader:
 
     def _build_product(self, product: Record) -> Row:
         template = product["template."]
-        is_stocked = template["type"] == "goods" and not template["consumable"]
+        is_stocked = has_stock(product)
         is_active = is_for_sale(product)
         units_per_pack = calculate_units_per_pack(template, self._units)
         promotion_id = self._find_category_id(template, PROMOTIONS_BRANCH)

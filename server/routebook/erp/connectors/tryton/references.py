@@ -28,6 +28,11 @@ def format_reference_prefix(document_id: str) -> str:
     return f"{REFERENCE_PREFIX}{document_id}:"
 
 
+def build_attempts_clause(field_name: str, document_id: str) -> tuple[str, str, str]:
+    """Match the records whose `field_name` holds the reference of any attempt of `document_id`."""
+    return (field_name, "like", f"{format_reference_prefix(document_id)}%")
+
+
 def parse_reference(text: str) -> DocumentReference | None:
     """Return the last reference in `text`."""
     matches = REFERENCE_PATTERN.findall(text)

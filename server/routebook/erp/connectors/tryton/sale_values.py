@@ -101,7 +101,8 @@ def _convert_amounts(line: Mapping[str, Any], template: Record, units: UnitTable
     net = calculate_line_totals(OrderLine(qty=quantity, price=price, tax_rate=0, **discount)).net
     unit_id = template["default_uom"]
     if line["unit"] == "pack":
-        if line["unitsPerPack"] == calculate_units_per_pack(template, units) > 1:
+        units_per_pack = calculate_units_per_pack(template, units)
+        if units_per_pack > 1 and line["unitsPerPack"] == units_per_pack:
             unit_id = template["sale_uom"]
         else:
             # The pack size changed after the seller wrote the line, which keeps its own.

@@ -8,7 +8,7 @@ from typing import Any
 
 from routebook.erp.connectors.tryton.client import Record, TrytonClient
 from routebook.erp.connectors.tryton.notes import save_note
-from routebook.erp.connectors.tryton.references import format_reference, format_reference_prefix
+from routebook.erp.connectors.tryton.references import build_attempts_clause, format_reference
 from routebook.erp.connectors.tryton.results import (
     CONFIRMED_SALE_STATES,
     SALE_FIELDS,
@@ -25,6 +25,7 @@ MODEL = "sale.sale"
 
 def book_order(client: TrytonClient, document: Document) -> dict[str, Any]:
     """Return the outcome of the order."""
+    _cancel_other_attempts(client, document)
     sale = _find_sale(client, document)
     if sale is None:
         values = build_sale_values(client, document)
@@ -36,6 +37,7 @@ def book_order(client: TrytonClient, document: Document) -> dict[str, Any]:
     elif outcome := describe_sale(sale):
         return outcome
 
+    _delete_duplicate_drafts(client, document, sale)
     if sale["state"] == "draft" and (delivery_note := document.data.get("deliveryNote")):
         resource = f"{MODEL},{sale['id']}"
         save_note(client, document, resource, delivery_note, copy_to=["stock.shipment.out"])
@@ -51,14 +53,31 @@ def book_order(client: TrytonClient, document: Document) -> dict[str, Any]:
     return describe_rejection(reason)
 
 
+def _cancel_other_attempts(client: TrytonClient, document: Document) -> None:
+    """The office may have reopened the sale of a rejected attempt, and could confirm it too."""
+    domain = [
+        build_attempts_clause("reference", document.id),
+        ("reference", "!=", format_reference(document)),
+        ("state", "in", ["draft", "quotation"]),
+    ]
+    if sale_ids := client.call(MODEL, "search", domain):
+        client.press_button(MODEL, "cancel", sale_ids)
+
+
 def _find_sale(client: TrytonClient, document: Document) -> Record | None:
     """Prefer a confirmed sale of any attempt, then the sale of this attempt that got furthest."""
-    domain = [("reference", "like", f"{format_reference_prefix(document.id)}%")]
-    sales = client.search(MODEL, domain, SALE_FIELDS)
+    sales = client.search(MODEL, [build_attempts_clause("reference", document.id)], SALE_FIELDS)
     confirmed = [sale for sale in sales if sale["state"] in CONFIRMED_SALE_STATES]
     attempts = [sale for sale in sales if sale["reference"] == format_reference(document)]
     attempts.sort(key=lambda sale: sale["state"] == "draft")
     return next(iter([*confirmed, *attempts]), None)
+
+
+def _delete_duplicate_drafts(client: TrytonClient, document: Document, sale: Record) -> None:
+    """A create call that timed out can commit after its retry has searched for the sale."""
+    domain = [("reference", "=", format_reference(document)), ("state", "=", "draft")]
+    if duplicate_ids := client.call(MODEL, "search", [*domain, ("id", "!=", sale["id"])]):
+        client.call(MODEL, "delete", duplicate_ids)
 
 
 def _confirm_sale(client: TrytonClient, sale: Record) -> str | None:

@@ -55,9 +55,8 @@ def split_payments(
     payments: Sequence[Item], allocations: Sequence[Item]
 ) -> Iterator[tuple[Item, str, Decimal]]:
     """Yield (payment, debt id, amount), using up payments and allocations in their order."""
-    paid, allocated = (
-        sum(Decimal(x["amount"]) for x in items) for items in (payments, allocations)
-    )
+    paid = sum(Decimal(payment["amount"]) for payment in payments)
+    allocated = sum(Decimal(allocation["amount"]) for allocation in allocations)
     if paid != allocated or paid <= 0:
         raise InvalidDocumentError("The payments do not add up to the amounts collected.")
     remaining = deque((item["debtId"], Decimal(item["amount"])) for item in allocations)

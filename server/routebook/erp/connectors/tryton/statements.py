@@ -9,7 +9,7 @@ from collections import defaultdict
 from typing import Any
 
 from routebook.erp.connectors.tryton.client import Record, TrytonClient
-from routebook.erp.connectors.tryton.references import format_reference, format_reference_prefix
+from routebook.erp.connectors.tryton.references import build_attempts_clause, format_reference
 from routebook.erp.connectors.tryton.results import (
     STATEMENT_FIELDS,
     describe_rejection,
@@ -27,9 +27,9 @@ BOOKED_STATES = {"validated", "posted"}
 def book_receipt(client: TrytonClient, document: Document) -> dict[str, Any]:
     """Return the outcome of the receipt."""
     statements = _find_statements(client, document)
-    if not statements or _list_ids(statements, "draft") == _list_ids(statements):
+    if all(statement["state"] == "draft" for statement in statements):
         # A draft has no effect yet, and its invoices may have been paid since it was made.
-        _delete_drafts(client, statements)
+        _delete_drafts(client, document)
         if reason := _create_validated_statements(client, document):
             return describe_rejection(reason)
         statements = _find_statements(client, document)
@@ -65,7 +65,7 @@ def _create_validated_statements(client: TrytonClient, document: Document) -> st
 
 def _find_statements(client: TrytonClient, document: Document) -> list[Record]:
     """Return the statements of the attempt that was booked, else those of this attempt."""
-    domain = [("name", "like", f"{format_reference_prefix(document.id)}%")]
+    domain = [build_attempts_clause("name", document.id)]
     attempts = defaultdict(list)
     for statement in client.search(MODEL, domain, STATEMENT_FIELDS):
         attempts[statement["name"]].append(statement)
@@ -75,9 +75,11 @@ def _find_statements(client: TrytonClient, document: Document) -> list[Record]:
     return attempts[format_reference(document)]
 
 
-def _delete_drafts(client: TrytonClient, statements: list[Record]) -> None:
-    if statements:
-        client.call(MODEL, "delete", _list_ids(statements))
+def _delete_drafts(client: TrytonClient, document: Document) -> None:
+    """Include a rejected attempt that the office reopened, since it could be validated too."""
+    domain = [build_attempts_clause("name", document.id), ("state", "=", "draft")]
+    if draft_ids := client.call(MODEL, "search", domain):
+        client.call(MODEL, "delete", draft_ids)
 
 
 def _list_ids(statements: list[Record], state: str | None = None) -> list[int]:

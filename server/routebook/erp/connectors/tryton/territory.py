@@ -5,8 +5,9 @@ from collections.abc import Mapping
 from datetime import datetime
 from typing import Any
 
-from routebook.erp.connectors.tryton.categories import CategoryTree
+from routebook.erp.connectors.tryton.categories import ROOT_NAME, CategoryTree
 from routebook.erp.connectors.tryton.client import Domain, build_modified_clause
+from routebook.erp.errors import ErpResponseError
 from routebook.erp.protocol import Row
 
 SELLERS_BRANCH = "Sellers"
@@ -24,11 +25,17 @@ class AmbiguousCategoryError(ValueError):
 class Territory:
     def __init__(self, tree: CategoryTree) -> None:
         self._tree = tree
+        self._sellers_branch = tree.find_branch(SELLERS_BRANCH)
+        # Without it, the exchange would be a snapshot that deletes every seller and route.
+        if self._sellers_branch is None:
+            raise ErpResponseError(
+                f'Tryton has no active party category "{ROOT_NAME} / {SELLERS_BRANCH}".'
+            )
         self.sellers: list[Row] = []
         self.routes: list[Row] = []
         self._seller_codes: dict[int, str] = {}
         self._route_ids: dict[int, str] = {}
-        for seller in tree.get_children(tree.find_branch(SELLERS_BRANCH)):
+        for seller in tree.get_children(self._sellers_branch):
             code, _, name = seller["name"].partition(" ")
             self.sellers.append({"code": code, "name": name.lstrip(" -") or code})
             self._seller_codes[seller["id"]] = code
@@ -47,7 +54,7 @@ class Territory:
 
     def get_reassigned_domain(self, since: datetime) -> Domain:
         """Match the parties that may have become customers from `since`."""
-        branch = self._tree.find_branch(SELLERS_BRANCH)
+        branch = self._sellers_branch
         modified_ids = [
             category["id"]
             for ancestor in (self._tree.root, branch, *self._tree.list_descendants(branch))
