@@ -1,4 +1,4 @@
-"""Settings of the CSV connector. `docs/erp-csv.md` describes them."""
+"""Settings of the CSV connector. `docs/erp-csv-formats.md` describes them."""
 
 from config.settings.environment import env
 
