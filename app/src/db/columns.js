@@ -43,3 +43,6 @@ function toWireValue(value, type) {
 export function toWireRow(row, columns) {
   return Object.fromEntries(columns.map(({ name, type }) => [name, toWireValue(row[name], type)]));
 }
+
+/** An OFFSET stops SQLite from flattening a subquery, which would repeat its expressions. */
+export const NO_FLATTENING_SQL = 'LIMIT -1 OFFSET 0';

@@ -1,4 +1,5 @@
 import { fromScaledInteger } from '../utils/decimal';
+import { NO_FLATTENING_SQL } from './columns';
 
 /**
  * Selects customerId, openDebt, overdue, openCount and oldestDueDate for each customer with an open
@@ -11,8 +12,10 @@ export function buildCustomerBalancesSql(condition = 'TRUE') {
       MAX(0, MIN(SUM(outstanding), SUM(IIF(dueDate < $today AND outstanding > 0, outstanding, 0)))) AS overdue,
       SUM(outstanding > 0) AS openCount,
       MIN(IIF(outstanding > 0, dueDate, NULL)) AS oldestDueDate
-    FROM debt_balances
-    WHERE outstanding <> 0 AND ${condition}
+    FROM (
+      SELECT customerId, dueDate, outstanding FROM debt_balances WHERE ${condition}
+      ORDER BY customerId ${NO_FLATTENING_SQL})
+    WHERE outstanding <> 0
     GROUP BY customerId`;
 }
 

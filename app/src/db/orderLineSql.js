@@ -1,5 +1,5 @@
 import { Scale } from '../utils/decimal';
-import { buildScaledSql } from './columns';
+import { buildScaledSql, NO_FLATTENING_SQL } from './columns';
 
 const buildDecimalFieldSql = (field, scale) => buildScaledSql(`item.value ->> '${field}'`, scale);
 
@@ -16,9 +16,6 @@ const NET_SQL = `CASE discountType
   WHEN 'pct' THEN ${buildRoundedSql(PERCENTAGE_NET_SQL, 1e6)}
   WHEN 'units' THEN ${buildRoundedSql('(qty * 10 - discountValue) * price', 1e6)}
   ELSE ${buildRoundedSql('qty * price - discountValue * 1000', 1e5)} END`;
-
-// An OFFSET stops SQLite from flattening a subquery, which would repeat its expressions.
-const NO_FLATTENING_SQL = 'LIMIT -1 OFFSET 0';
 
 export const LINE_TOTAL_COLUMNS =
   'productId, date, orderId, lineIndex, customerId, sellerCode, unitCount, net, tax';
