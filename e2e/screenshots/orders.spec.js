@@ -1,4 +1,5 @@
 import {
+  captureDocument,
   captureScreen,
   createDemoOrder,
   expect,
@@ -125,7 +126,7 @@ test('saved orders', async ({ page, api, backend }) => {
   await captureScreen(page, 'order-line-menu', 'Report incident');
   await getButton(page, 'Close').click();
   await getButton(page, 'Share as PDF').click();
-  await captureScreen(page, 'order-pdf', 'Close document');
+  await captureDocument(page, 'order-document');
 });
 
 test('order as a manager', async ({ page, api }) => {

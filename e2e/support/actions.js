@@ -4,8 +4,13 @@ import { expect, test } from '@playwright/test';
 
 import { LOGINS } from '../../dev/fixtures';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
-import { expectText } from './controls';
+import { expectText, listFakeEvents } from './controls';
 import { listLayoutProblems } from './layoutAudit';
+
+const A4_VIEWPORT = { width: 794, height: 1123 };
+
+const getScreenshotPath = (name) =>
+  path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, `${name}.png`);
 
 const LOAD_TIMEOUT_MS = 90_000;
 
@@ -56,10 +61,20 @@ export async function captureScreen(page, name, expectedText) {
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
-  const projectName = test.info().project.name;
   await page.screenshot({
-    path: path.join(ROOT_DIRECTORY, 'screenshots', projectName, `${name}.png`),
+    path: getScreenshotPath(name),
     animations: 'disabled',
   });
   expect.soft(await page.evaluate(listLayoutProblems), `layout of ${name}`).toEqual([]);
+}
+
+/** Saves a picture of the last shared document at A4 size, and closes its preview. */
+export async function captureDocument(page, name) {
+  await page.getByRole('button', { name: 'Close document' }).click();
+  const { html } = (await listFakeEvents(page, 'shareDocument')).at(-1);
+  const documentPage = await page.context().newPage();
+  await documentPage.setViewportSize(A4_VIEWPORT);
+  await documentPage.setContent(html);
+  await documentPage.screenshot({ path: getScreenshotPath(name), fullPage: true });
+  await documentPage.close();
 }

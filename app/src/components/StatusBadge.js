@@ -10,7 +10,7 @@ const STATUS_BADGES = {
   Rejected: { tone: 'danger', icon: 'alert-circle' },
 };
 
-const RESOLUTION_NAMES = {
+export const RESOLUTION_NAMES = {
   discarded: 'Discarded',
   voided: 'Voided',
   handedToOffice: 'Handed to office',

@@ -2,6 +2,7 @@
 export const Messages = {
   offline: 'No connection; work continues offline.',
   needsConnection: 'Needs connection',
+  receiptLocked: 'This receipt has been sent, so it cannot change. Ask the office to correct it.',
   saveFailed: 'That was not saved. Nothing else changed; try again.',
 };
 

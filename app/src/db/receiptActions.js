@@ -11,6 +11,8 @@ export class AllocationOutdatedError extends Error {
 }
 
 async function verifyAllocations(transaction, { id, customerId, allocations }) {
+  // A reassigned customer's debts have left the phone; only the server can check them.
+  if (!(await transaction.getFirst('SELECT 1 FROM customers WHERE id = ?', [customerId]))) return;
   const debts = await listOpenDebts(transaction, { customerId, excludedReceiptId: id });
   for (const allocation of allocations) {
     const outstanding = debts.find((debt) => debt.id === allocation.debtId)?.outstanding ?? 0;

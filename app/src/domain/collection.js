@@ -35,7 +35,9 @@ function resolvePayments(payments, fullAmount) {
   );
 }
 
-function findProblem({ selectedDebts, payments, total, selectedTotal }) {
+function findProblem({ isLocked, debts, selectedDebts, payments, total, selectedTotal }) {
+  if (isLocked) return 'locked';
+  if (!debts.some(isPayable)) return 'settled';
   if (selectedDebts.length === 0) return 'noDebt';
   if (payments.some((payment) => payment.error)) return 'invalidPayment';
   if (Big(total).eq(0)) return 'zeroTotal';
@@ -45,17 +47,18 @@ function findProblem({ selectedDebts, payments, total, selectedTotal }) {
 
 /**
  * Evaluates the collection form. `debts` are all open ones, credit notes included, and `payments`
- * are `{ text }` as typed. `problem` is null when the form can be confirmed. Each of `allocations`
- * has the debt's `invoiceNo` and what is `left` of it.
+ * are `{ text }` as typed. `isLocked` marks a receipt that is no longer editable. `problem` is null
+ * when the form can be confirmed. Each of `allocations` has the debt's `invoiceNo` and what is
+ * `left` of it.
  */
-export function evaluateCollection({ debts, selectedIds, payments: typedPayments }) {
+export function evaluateCollection({ debts, selectedIds, payments: typedPayments, isLocked }) {
   const selectedDebts = debts.filter((debt) => isPayable(debt) && selectedIds.includes(debt.id));
   const selectedTotal = sumOutstanding(selectedDebts);
   const openDebt = sumOutstanding(debts);
   const fullAmount = Big(openDebt).lt(selectedTotal) ? subtractToZero(openDebt, 0) : selectedTotal;
   const payments = resolvePayments(typedPayments, fullAmount);
   const total = sumDecimals(payments.map(({ amount }) => amount));
-  const problem = findProblem({ selectedDebts, payments, total, selectedTotal });
+  const problem = findProblem({ isLocked, debts, selectedDebts, payments, total, selectedTotal });
 
   const allocations = (problem ? [] : allocatePayment(selectedDebts, total)).map(
     ({ debtId, amount }) => {

@@ -11,6 +11,27 @@ export function describePaymentMethods(receipt) {
   return [...new Set(names)].join(' + ');
 }
 
+/** Returns `{ method, paymentCount, amount }` for every payment method. */
+function sumPaymentsByMethod(payments) {
+  return Object.keys(PAYMENT_METHODS).map((method) => {
+    const amounts = payments
+      .filter((payment) => payment.method === method)
+      .map(({ amount }) => amount);
+    return { method, paymentCount: amounts.length, amount: sumDecimals(amounts) };
+  });
+}
+
+/** "Cash" for one method, and "Cash €30.00 + Card €10.00" for several. */
+export function describePaymentAmounts(receipt, { formatMoney }) {
+  const methods = sumPaymentsByMethod(receipt.payments).filter(
+    ({ paymentCount }) => paymentCount > 0,
+  );
+  if (methods.length === 1) return describePaymentMethods(receipt);
+  return methods
+    .map(({ method, amount }) => `${PAYMENT_METHODS[method].name} ${formatMoney(amount)}`)
+    .join(' + ');
+}
+
 const sumTotals = (receipts) => sumDecimals(receipts.map((receipt) => receipt.total));
 
 /**
@@ -27,12 +48,7 @@ export function summarizeReceipts(receipts) {
     ineffectiveReceipts,
     total: sumTotals(effectiveReceipts),
     ineffectiveTotal: sumTotals(ineffectiveReceipts),
-    methods: Object.keys(PAYMENT_METHODS).map((method) => {
-      const amounts = payments
-        .filter((payment) => payment.method === method)
-        .map(({ amount }) => amount);
-      return { method, paymentCount: amounts.length, amount: sumDecimals(amounts) };
-    }),
+    methods: sumPaymentsByMethod(payments),
   };
 }
 

@@ -30,7 +30,11 @@ export default function useCollectionForm({ debts, receipt }) {
 
   const [initialForm] = useState(createInitialForm);
   const [form, setForm] = useState(initialForm);
-  const evaluation = evaluateCollection({ debts, ...form });
+  const evaluation = evaluateCollection({
+    ...form,
+    debts,
+    isLocked: receipt?.isEditable === false,
+  });
   const payments = evaluation.payments.map((payment) => ({
     ...payment,
     isPrefilled: payment.text === null,

@@ -2,8 +2,9 @@ import { useContext } from 'react';
 
 import { OverlayStoreContext } from './contexts';
 
-/** Returns `{ requestConfirmation, showToast }`; see stores/overlayStore.js. */
+/** Returns `{ requestConfirmation, showToast, hideOwnedToast }`; see stores/overlayStore.js. */
 export default function useDialogs() {
-  const { requestConfirmation, showToast } = useContext(OverlayStoreContext).getState();
-  return { requestConfirmation, showToast };
+  const { requestConfirmation, showToast, hideOwnedToast } =
+    useContext(OverlayStoreContext).getState();
+  return { requestConfirmation, showToast, hideOwnedToast };
 }

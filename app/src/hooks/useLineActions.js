@@ -15,7 +15,7 @@ export default function useLineActions(draftStore) {
   const { haptics } = useServices();
 
   return useMemo(() => {
-    const { addItems, updateLine, removeLines, restoreLine } = draftStore.getState();
+    const { header, addItems, updateLine, removeLines, restoreLine } = draftStore.getState();
 
     function addItemsWithinLimit(items) {
       const result = addItems(items);
@@ -50,6 +50,7 @@ export default function useLineActions(draftStore) {
           message: `${line.productName} removed`,
           actionLabel: 'Undo',
           onAction: () => restoreLine(line),
+          ownerId: header.id,
         });
       },
     };

@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { useState } from 'react';
 import useFormatter from './useFormatter';
+import useSelectOnFocus from './useSelectOnFocus';
 
 const MAX_TEXT_LENGTH = 20;
 
@@ -12,21 +12,13 @@ function formatFieldValue(line, field, formatDecimalInput) {
 /** Returns the TextInput props of a draft line's qty, price or discountValue. */
 export default function useLineField({ line, field, lineActions, onBlur }) {
   const { formatDecimalInput } = useFormatter();
-  const [isTyping, setIsTyping] = useState(false);
+  const onChangeText = (text) => lineActions.typeField(line.id, field, text);
+  const selectionProps = useSelectOnFocus({ onChangeText, onBlur });
 
   return {
     value: line.typedText?.[field] ?? formatFieldValue(line, field, formatDecimalInput),
     inputMode: 'decimal',
     maxLength: MAX_TEXT_LENGTH,
-    // Android also selects on the next layout of a focused input, which would drop typed digits.
-    selectTextOnFocus: !isTyping,
-    onChangeText(text) {
-      setIsTyping(true);
-      lineActions.typeField(line.id, field, text);
-    },
-    onBlur() {
-      setIsTyping(false);
-      onBlur?.();
-    },
+    ...selectionProps,
   };
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createOrderDraftStore, openDraftStores, toDraft } from '../stores/orderDraftStore';
 import { addCalendarDays } from '../utils/dates';
+import useDialogs from './useDialogs';
 import useRecordFactory from './useRecordFactory';
 import useServices from './useServices';
 import useSession from './useSession';
@@ -9,6 +10,7 @@ import useSession from './useSession';
 export default function useOrderDraft({ customer, savedOrder, storedDraft }) {
   const { database } = useSession();
   const { createId, crashReporter } = useServices();
+  const { hideOwnedToast } = useDialogs();
   const createRecord = useRecordFactory();
 
   function createNewOrder() {
@@ -32,10 +34,12 @@ export default function useOrderDraft({ customer, savedOrder, storedDraft }) {
     openDraftStores.set(header.id, store);
     return () => {
       openDraftStores.delete(header.id);
+      // A later Undo would write this store over the draft of a reopened editor.
+      hideOwnedToast(header.id);
       // Edits are written silently, so the screens below learn of them once, here.
       waitForWrites().then(database.notifySubscribers);
     };
-  }, [store, database]);
+  }, [store, database, hideOwnedToast]);
 
   return store;
 }

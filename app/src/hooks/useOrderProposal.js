@@ -28,6 +28,7 @@ export default function useOrderProposal(draftStore) {
           message: `${formatCount(addedLineIds.length, 'product')} proposed`,
           actionLabel: 'Undo',
           onAction: () => removeLines(addedLineIds),
+          ownerId: header.id,
         });
       }
     },

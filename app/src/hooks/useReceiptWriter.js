@@ -1,5 +1,6 @@
 import { saveReceipt } from '../db/receiptActions';
-import { describePaymentMethods, getReceiptNumber } from '../domain/receipts';
+import { describePaymentAmounts, getReceiptNumber } from '../domain/receipts';
+import { getRecordCustomer } from '../domain/recordCustomer';
 import useFormatter from './useFormatter';
 import useRecordFactory from './useRecordFactory';
 import useSession from './useSession';
@@ -15,16 +16,11 @@ export default function useReceiptWriter() {
   const { formatMoney } = useFormatter();
   const createRecord = useRecordFactory();
   const describeMoney = (receipt) =>
-    `${formatMoney(receipt.total)} (${describePaymentMethods(receipt)})`;
+    `${formatMoney(receipt.total)} (${describePaymentAmounts(receipt, { formatMoney })})`;
 
   function createRemark(receipt, event) {
-    const customer = {
-      id: receipt.customerId,
-      code: receipt.customerCode,
-      name: receipt.customerName,
-    };
     const text = `Receipt ${getReceiptNumber(receipt)} for ${describeMoney(receipt)} ${event}`;
-    const remark = createRecord(customer, { text, deleted: false });
+    const remark = createRecord(getRecordCustomer(receipt), { text, deleted: false });
     return { ...remark, updatedAt: remark.createdAt };
   }
 

@@ -1,11 +1,11 @@
 import { RecordLockedError } from '../db/outbox';
 import { findDeliveryDateError, findInvalidLineIndex } from '../domain/orderValidation';
+import { getRecordCustomer } from '../domain/recordCustomer';
 import useDialogs from './useDialogs';
 import useFormatter from './useFormatter';
 import useGuardedAction from './useGuardedAction';
 import useRecordFactory from './useRecordFactory';
 import useServices from './useServices';
-import useToday from './useToday';
 
 /**
  * Returns `[saveOrder, isSaving]`. It checks the draft, asks above the credit limit, and queues the
@@ -16,7 +16,6 @@ export default function useSaveOrder({ draftStore, risk, onInvalidLine }) {
   const { haptics } = useServices();
   const { formatMoney } = useFormatter();
   const createRecord = useRecordFactory();
-  const today = useToday();
   const showError = (message) => showToast({ message, tone: 'danger' });
 
   function confirmOverLimit() {
@@ -28,13 +27,6 @@ export default function useSaveOrder({ draftStore, risk, onInvalidLine }) {
     });
   }
 
-  // A new order is taken when it is saved, which may be days after its draft was started.
-  function getCreationFields({ header, isCopy }) {
-    if (isCopy) return {};
-    const { date, createdAt } = createRecord({ id: header.customerId });
-    return { date, createdAt };
-  }
-
   return useGuardedAction(async () => {
     const draft = draftStore.getState();
     if (draft.isClosed) return;
@@ -44,14 +36,18 @@ export default function useSaveOrder({ draftStore, risk, onInvalidLine }) {
       showError(`Correct ${draft.lines[invalidLineIndex].productName} before saving.`);
       return;
     }
-    if (findDeliveryDateError(draft.header, today)) {
+    // A new order is dated by this tap: its draft may be days old, and the confirmation below may
+    // be answered after midnight, past the delivery date.
+    const { date, createdAt } = createRecord(getRecordCustomer(draft.header));
+    const creationFields = draft.isCopy ? {} : { date, createdAt };
+    if (findDeliveryDateError(draft.header, date)) {
       showError('Choose another delivery date before saving.');
       return;
     }
     if (risk.isOverLimit && !(await confirmOverLimit())) return;
 
     try {
-      await draft.saveOrder(getCreationFields(draft));
+      await draft.saveOrder(creationFields);
     } catch (error) {
       if (!(error instanceof RecordLockedError)) throw error;
       showError('This order has already been sent, so it was not changed.');

@@ -69,7 +69,12 @@ export default function DaySummaryScreen({ navigation, route }) {
     </>
   );
   const footer = query.data?.length > 0 && (
-    <Button title="Share PDF" icon="share-outline" onPress={shareSummary} />
+    <Button
+      title="Share PDF"
+      icon="share-outline"
+      disabled={query.isStale}
+      onPress={shareSummary}
+    />
   );
   const empty = (
     <EmptyState

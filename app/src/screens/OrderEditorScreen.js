@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import BackHeader from '../components/BackHeader';
 import EmptyState from '../components/EmptyState';
 import OrderEditor from '../components/orders/OrderEditor';
 import QueryContent from '../components/QueryContent';
 import Screen from '../components/Screen';
 import { getOrderEditorData } from '../db/orderQueries';
+import useEditorData from '../hooks/useEditorData';
 import useLocalQuery from '../hooks/useLocalQuery';
 import useToday from '../hooks/useToday';
 
@@ -18,11 +18,10 @@ export default function OrderEditorScreen({ route, navigation }) {
   const { customerId, orderId, repeatOrderId } = route.params;
   const today = useToday();
   const query = useLocalQuery(getOrderEditorData, { customerId, orderId, repeatOrderId, today });
-
-  // An open editor stays open, whatever a later sync or a failed read does to its data.
-  const [editorData, setEditorData] = useState(null);
-  const isNewData = query.data !== undefined && query.data !== editorData;
-  if (isNewData && (editorData || canOpenEditor(query.data, orderId))) setEditorData(query.data);
+  const editorData = useEditorData(
+    query.data,
+    (data, isOpen) => isOpen || canOpenEditor(data, orderId),
+  );
   if (editorData) return <OrderEditor data={editorData} />;
 
   return (

@@ -10,6 +10,8 @@ import IconButton from '../components/IconButton';
 import QueryContent from '../components/QueryContent';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
+import { Messages } from '../constants/messages';
+import { RecordLockedError } from '../db/outbox';
 import { deleteUnsentReceipt } from '../db/receiptActions';
 import { getReceipt } from '../db/receiptQueries';
 import { getReceiptNumber } from '../domain/receipts';
@@ -28,7 +30,7 @@ const DELETE_CONFIRMATION = {
 export default function ReceiptScreen({ navigation, route }) {
   const { receiptId } = route.params;
   const { database, isManager } = useSession();
-  const { requestConfirmation } = useDialogs();
+  const { requestConfirmation, showToast } = useDialogs();
   const query = useLocalQuery(getReceipt, { receiptId });
   const [pendingResolution, setPendingResolution] = useState(null);
   const receipt = query.data;
@@ -39,7 +41,13 @@ export default function ReceiptScreen({ navigation, route }) {
   const [deleteReceipt] = useGuardedAction(async () => {
     if (receipt.needsTrace) return setPendingResolution('voided');
     if (!(await requestConfirmation(DELETE_CONFIRMATION))) return;
-    await deleteUnsentReceipt(database, { receiptId });
+    try {
+      await deleteUnsentReceipt(database, { receiptId });
+    } catch (error) {
+      if (!(error instanceof RecordLockedError)) throw error;
+      showToast({ message: Messages.receiptLocked, tone: 'danger' });
+      return;
+    }
     navigation.goBack();
   });
 
@@ -96,7 +104,7 @@ export default function ReceiptScreen({ navigation, route }) {
           )
         }
       </QueryContent>
-      {pendingResolution && canEdit && (
+      {pendingResolution && receipt && (
         <ReceiptResolutionSheet
           receipt={receipt}
           resolution={pendingResolution}

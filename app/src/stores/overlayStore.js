@@ -29,9 +29,14 @@ export function createOverlayStore() {
       set({ confirmation: null });
     },
 
-    /** Takes `{ message, tone?, actionLabel?, onAction? }`. */
+    /** Takes `{ message, tone?, actionLabel?, onAction?, ownerId? }`. */
     showToast: (toast) => set({ toast }),
 
     hideToast: () => set({ toast: null }),
+
+    /** Hides the toast if it was shown with `ownerId`, whose state its action needs. */
+    hideOwnedToast(ownerId) {
+      if (get().toast?.ownerId === ownerId) get().hideToast();
+    },
   }));
 }

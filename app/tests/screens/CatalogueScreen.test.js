@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { expectText, fillField, pressButton, pressControl } from '../support/interactions';
 import { createMemoryFileStore } from '../support/memoryFileStore';
 import { buildOrderTables } from '../support/orderTables';
 import { renderApp } from '../support/renderApp';
@@ -23,7 +23,6 @@ const expectProducts = (names) =>
       ),
     ).toEqual(names),
   );
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 describe('photos', () => {
   test('a search builds the grid', async () => {

@@ -105,6 +105,14 @@ test('leaving with a typed amount asks first', async () => {
   expect(screen.getByLabelText('Payment amount')).toHaveDisplayValue('120');
 });
 
+test('the amount is no longer selected on focus once typing has started', async () => {
+  await renderCollection();
+
+  await fillField('Payment amount', '1');
+
+  expect(screen.getByLabelText('Payment amount')).toHaveProp('selectTextOnFocus', false);
+});
+
 test('tapping a debt opens its invoice lines', async () => {
   await renderCollection();
 

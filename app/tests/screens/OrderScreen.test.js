@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { saveRecord } from '../../src/db/outbox';
 import { getRecord } from '../../src/db/records';
 import { buildOrder, buildOrderLine, buildUser } from '../support/builders';
-import { fillField, pressButton } from '../support/interactions';
+import { expectText, fillField, pressButton } from '../support/interactions';
 import { buildOrderTables } from '../support/orderTables';
 import { renderApp } from '../support/renderApp';
 import { createScriptedApi } from '../support/scriptedApi';
@@ -22,7 +22,6 @@ function renderReadyOrder(options) {
 }
 
 const getOrder = (database) => getRecord(database, { kind: 'order', id: orderId });
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 describe('a Ready order', () => {
   test('shows an edit after Save', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listOpenDebts } from '../../src/db/debtQueries';
 import { markReceiptShared, saveReceipt } from '../../src/db/receiptActions';
@@ -6,6 +6,7 @@ import { getReceipt } from '../../src/db/receiptQueries';
 import { buildCustomer, buildDebt, buildReceipt, buildUser } from '../support/builders';
 import { fillField, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { createScriptedApi } from '../support/scriptedApi';
 
 const receiptId = '00000000-0000-4000-8000-00000000ab12';
 const REJECTED_RECEIPT = buildReceipt({
@@ -21,6 +22,8 @@ function renderReceipt({ receipts = [], ...options }) {
 
 function renderPendingReceipt({ isShared, ...fields } = {}) {
   return renderReceipt({
+    isOnline: true,
+    api: createScriptedApi(),
     async prepare(database) {
       await saveReceipt(database, { receipt: buildReceipt({ id: receiptId, ...fields }) });
       if (isShared) await markReceiptShared(database, { receiptId });
@@ -75,6 +78,50 @@ test('changing the amount of a shared receipt leaves a remark', async () => {
   expect(await listRemarkTexts(database)).toEqual([
     'Receipt R-0000AB12 for €40.00 (Cash) was changed to €10.00 (Cash).',
   ]);
+});
+
+test('moving money between the methods of a shared receipt leaves a remark', async () => {
+  const payments = [
+    { method: 'cash', amount: '30.00', reference: '' },
+    { method: 'card', amount: '10.00', reference: '' },
+  ];
+  const { database } = await renderPendingReceipt({ isShared: true, payments });
+
+  await pressButton('Edit receipt');
+  await fillField('Payment 1 amount', '5');
+  await fillField('Payment 2 amount', '35');
+  await pressButton('Confirm €40.00');
+
+  expect(await listRemarkTexts(database)).toEqual([
+    'Receipt R-0000AB12 for €40.00 (Cash €30.00 + Card €10.00) was changed to €40.00 (Cash €5.00 + Card €35.00).',
+  ]);
+});
+
+test('a receipt that is sent while its deletion is confirmed is kept, with the reason', async () => {
+  const { syncStore } = await renderPendingReceipt();
+  await pressButton('Delete receipt');
+  await act(() => syncStore.getState().runSync({ mode: 'diff' }));
+
+  await pressButton('Delete receipt');
+
+  expect(await screen.findByText(/This receipt has been sent/)).toBeOnTheScreen();
+});
+
+test('a typed reason stays on screen when the receipt is sent before it is voided', async () => {
+  const { syncStore } = await renderPendingReceipt({ isShared: true });
+  await pressButton('Delete receipt');
+  await fillField('Reason', 'Wrong customer');
+
+  await act(() => syncStore.getState().runSync({ mode: 'diff' }));
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong customer');
+  expect(screen.getByRole('button', { name: 'Void receipt' })).toBeDisabled();
+});
+
+test('a rejection without a reason says so', async () => {
+  await renderReceipt({ receipts: [{ ...REJECTED_RECEIPT, rejectionReason: '' }] });
+
+  expect(await screen.findByText('The ERP gave no reason.')).toBeOnTheScreen();
 });
 
 test('the customer’s name stays text in the PDF', async () => {

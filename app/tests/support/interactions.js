@@ -10,3 +10,5 @@ export const pressButton = (name) => pressControl('button', name);
 export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();

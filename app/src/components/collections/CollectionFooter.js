@@ -1,3 +1,4 @@
+import { Messages } from '../../constants/messages';
 import useFormatter from '../../hooks/useFormatter';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -6,6 +7,8 @@ import Row from '../Row';
 export default function CollectionFooter({ form, isSaving, onConfirm }) {
   const { formatMoney } = useFormatter();
   const problemMessages = {
+    locked: Messages.receiptLocked,
+    settled: 'These debts have just been settled.',
     noDebt: 'Select at least one debt.',
     invalidPayment: 'Correct the payment amount.',
     zeroTotal: 'Enter an amount greater than zero.',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { Messages } from '../../constants/messages';
 import { RecordLockedError } from '../../db/outbox';
 import { AllocationOutdatedError } from '../../db/receiptActions';
 import { buildReceiptFields } from '../../domain/collection';
@@ -9,7 +10,7 @@ import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useGuardedAction from '../../hooks/useGuardedAction';
 import useReceiptWriter from '../../hooks/useReceiptWriter';
 import useServices from '../../hooks/useServices';
-import Banner from '../Banner';
+import RejectionBanner from '../RejectionBanner';
 import Screen from '../Screen';
 import ScrollContent from '../ScrollContent';
 import CollectionFooter from './CollectionFooter';
@@ -17,8 +18,7 @@ import DebtSelectionCard from './DebtSelectionCard';
 import PaymentCards from './PaymentCards';
 
 function describeRefusal(error) {
-  if (error instanceof RecordLockedError)
-    return 'This receipt has just been sent, so it cannot change.';
+  if (error instanceof RecordLockedError) return Messages.receiptLocked;
   if (error instanceof AllocationOutdatedError)
     return 'The debts have just changed. Check the amounts again.';
   throw error;
@@ -54,9 +54,7 @@ export default function CollectionForm({ header, customer, debts, receipt, recei
       footer={<CollectionFooter form={form} isSaving={isSaving} onConfirm={confirmReceipt} />}
     >
       <ScrollContent>
-        {receipt?.status === 'Rejected' && (
-          <Banner tone="danger" message={receipt.rejectionReason} />
-        )}
+        {receipt?.status === 'Rejected' && <RejectionBanner record={receipt} />}
         <DebtSelectionCard customerId={customer.id} debts={debts} form={form} />
         <PaymentCards form={form} />
       </ScrollContent>

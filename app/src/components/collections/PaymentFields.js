@@ -3,6 +3,7 @@ import useFormatter from '../../hooks/useFormatter';
 import AppText from '../AppText';
 import Button from '../Button';
 import Column from '../Column';
+import DecimalField from '../DecimalField';
 import TextField from '../TextField';
 import PaymentMethodPicker from './PaymentMethodPicker';
 
@@ -18,12 +19,10 @@ export default function PaymentFields({ name, payment, prefillTitle, onChange, o
         value={payment.method}
         onChange={(method) => onChange({ method })}
       />
-      <TextField
+      <DecimalField
         label={`${name} amount`}
         isLabelHidden
         variant="title"
-        inputMode="decimal"
-        selectTextOnFocus
         value={payment.text}
         error={payment.error}
         onChangeText={(text) => onChange({ text })}

@@ -5,10 +5,10 @@ import { Spacing } from '../../constants/theme';
 import useFormatter from '../../hooks/useFormatter';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
 import IconTile from '../IconTile';
+import RejectionBanner from '../RejectionBanner';
 import StatusBadge from '../StatusBadge';
 
 const STATUS_EXPLANATIONS = {
@@ -28,9 +28,7 @@ export default function ReceiptDetails({ receipt }) {
 
   return (
     <>
-      {status === 'Rejected' && !resolution && (
-        <Banner tone="danger" message={receipt.rejectionReason} />
-      )}
+      {status === 'Rejected' && !resolution && <RejectionBanner record={receipt} />}
       <Card style={styles.summary}>
         <IconTile
           icon={isEffective ? 'checkmark' : 'close'}

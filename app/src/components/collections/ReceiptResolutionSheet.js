@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { Messages } from '../../constants/messages';
 import useGuardedAction from '../../hooks/useGuardedAction';
 import useReceiptWriter from '../../hooks/useReceiptWriter';
 import AppText from '../AppText';
+import Banner from '../Banner';
 import Button from '../Button';
 import Sheet from '../Sheet';
 import TextField from '../TextField';
@@ -33,6 +35,7 @@ export default function ReceiptResolutionSheet({ receipt, resolution, onClose })
   const [isValidated, setIsValidated] = useState(false);
   const { title, explanation, fieldLabel, buttonTitle } = WORDING[resolution];
   const isVoiding = resolution === 'voided';
+  const isLocked = !receipt.isEditable && !receipt.resolution;
   const lacksReason = isVoiding && note.trim() === '';
 
   const [submit, isSaving] = useGuardedAction(async () => {
@@ -51,12 +54,17 @@ export default function ReceiptResolutionSheet({ receipt, resolution, onClose })
         <Button
           title={buttonTitle}
           variant={isVoiding ? 'danger' : 'primary'}
+          disabled={isLocked}
           isLoading={isSaving}
           onPress={submit}
         />
       }
     >
-      <AppText color="textSecondary">{explanation}</AppText>
+      {isLocked ? (
+        <Banner tone="danger" message={Messages.receiptLocked} />
+      ) : (
+        <AppText color="textSecondary">{explanation}</AppText>
+      )}
       <TextField
         label={fieldLabel}
         multiline

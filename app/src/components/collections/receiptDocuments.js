@@ -1,5 +1,5 @@
 import { PAYMENT_METHODS } from '../../constants/paymentMethods';
-import { describePaymentMethods, getReceiptNumber } from '../../domain/receipts';
+import { describePaymentAmounts, getReceiptNumber } from '../../domain/receipts';
 import {
   renderDocument,
   renderDocumentTable,
@@ -7,6 +7,7 @@ import {
 } from '../../utils/documentLayout';
 import { html } from '../../utils/html';
 import { joinDetails } from '../../utils/text';
+import { RESOLUTION_NAMES } from '../StatusBadge';
 
 const AMOUNT_COLUMN = { title: 'Amount', isNumeric: true };
 
@@ -52,10 +53,13 @@ export function buildDaySummaryDocument({ date, sellerSummaries, companyName, fo
     renderDocumentTable({
       columns: [{ title: 'Receipt' }, { title: 'Customer' }, { title: 'Paid by' }, AMOUNT_COLUMN],
       rows: receipts.map((receipt) => [
-        getReceiptNumber(receipt),
+        joinDetails(
+          getReceiptNumber(receipt),
+          !receipt.isEffective && (RESOLUTION_NAMES[receipt.resolution] ?? receipt.status),
+        ),
         receipt.customerName,
         joinDetails(
-          describePaymentMethods(receipt),
+          describePaymentAmounts(receipt, formatter),
           ...receipt.payments.map(({ reference }) => reference),
         ),
         formatMoney(receipt.total),

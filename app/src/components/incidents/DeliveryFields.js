@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Card from '../Card';
+import DecimalField from '../DecimalField';
 import Row from '../Row';
 import TextField from '../TextField';
 import DifferenceStats from './DifferenceStats';
@@ -26,11 +27,9 @@ export default function DeliveryFields({ form: { getText, setText, errors, diffe
       <Card title="What arrived, without tax" gap="md">
         <Row wrap gap="md" align="flex-start">
           {Object.entries(FIELD_LABELS).map(([field, label]) => (
-            <TextField
+            <DecimalField
               key={field}
               label={label}
-              inputMode="decimal"
-              selectTextOnFocus
               style={styles.field}
               {...getFieldProps(field)}
             />

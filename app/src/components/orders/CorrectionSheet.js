@@ -1,3 +1,4 @@
+import { getRecordCustomer } from '../../domain/recordCustomer';
 import useFormatter from '../../hooks/useFormatter';
 import RemarkSheet from '../remarks/RemarkSheet';
 import { formatCorrectionRequest } from './orderLabels';
@@ -5,10 +6,9 @@ import { formatCorrectionRequest } from './orderLabels';
 /** A remark for the office, prefilled with the number of an order that can no longer be edited. */
 export default function CorrectionSheet({ order, onClose }) {
   const formatter = useFormatter();
-  const customer = { id: order.customerId, code: order.customerCode, name: order.customerName };
   return (
     <RemarkSheet
-      customer={customer}
+      customer={getRecordCustomer(order)}
       initialText={formatCorrectionRequest(order, formatter)}
       onClose={onClose}
     />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import useFormatter from '../../hooks/useFormatter';
 import { sumDecimals } from '../../utils/decimal';
@@ -6,6 +5,7 @@ import Banner from '../Banner';
 import Card from '../Card';
 import Divider from '../Divider';
 import ListRow from '../ListRow';
+import RejectionBanner from '../RejectionBanner';
 import StatRow from '../StatRow';
 import { getDifferingErpTotal } from './orderLabels';
 
@@ -35,7 +35,6 @@ const PRESENTATIONS = {
 
 /** Where an order stands, its dates and total, and the ERP's answer. */
 export default function OrderStatusCard({ order }) {
-  const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormatter();
   const total = sumDecimals([order.totalNet, order.totalTax]);
   const erpTotal = getDifferingErpTotal(order);
@@ -50,15 +49,7 @@ export default function OrderStatusCard({ order }) {
         {...PRESENTATIONS[order.resolution ?? order.status]}
         style={styles.status}
       />
-      {isRejected && (
-        <Banner
-          tone="danger"
-          icon={null}
-          message={order.rejectionReason || 'The ERP gave no reason.'}
-          actionLabel={order.hasConflict ? 'Open Sync' : undefined}
-          onAction={() => navigation.navigate('Sync')}
-        />
-      )}
+      {isRejected && <RejectionBanner record={order} icon={null} />}
       {erpTotal && (
         <Banner
           message={`The ERP booked ${formatMoney(erpTotal)}; this order was taken at ${formatMoney(total)}.`}

@@ -10,6 +10,11 @@ import Toggle from '../Toggle';
 
 const toPercentage = (fraction) => `${fraction * 100}%`;
 
+function describeRisk({ amount, hasLimit, isOverLimit, margin }, formatMoney) {
+  if (!hasLimit) return `Risk ${formatMoney(amount)}`;
+  return `${formatMoney(margin)} ${isOverLimit ? 'over the limit' : 'available'}`;
+}
+
 function RiskTrack({ risk, tone }) {
   const colors = useColors();
   const fill = { backgroundColor: colors[tone] };
@@ -44,7 +49,7 @@ function RiskTrack({ risk, tone }) {
 /** `credit` holds the inputs of `calculateCreditRisk`, and `risk` its result. */
 export default function RiskBar({ credit, risk, onIncludesOrderChange }) {
   const { formatMoney } = useFormatter();
-  const { hasLimit, isOverLimit, isOverWithUninvoiced, margin } = risk;
+  const { hasLimit, isOverLimit, isOverWithUninvoiced } = risk;
   const tone = isOverLimit ? 'danger' : 'success';
   const figures = [
     `Debt ${formatMoney(credit.openDebt)}`,
@@ -55,30 +60,22 @@ export default function RiskBar({ credit, risk, onIncludesOrderChange }) {
 
   return (
     <Column gap="xs" style={styles.container}>
-      {hasLimit && (
-        <>
-          <Row style={styles.statusRow}>
-            <Row flex gap="xs" aria-live="polite">
-              <Icon
-                name={isOverLimit ? 'alert-circle' : 'checkmark-circle'}
-                size={16}
-                color={tone}
-              />
-              <AppText variant="label" color={tone} style={styles.shrinkable}>
-                {`${formatMoney(margin)} ${isOverLimit ? 'over the limit' : 'available'}`}
-              </AppText>
-            </Row>
-            <Toggle
-              isCompact
-              title="Include current order"
-              value={credit.includesOrder}
-              onChange={onIncludesOrderChange}
-              style={styles.toggle}
-            />
-          </Row>
-          <RiskTrack risk={risk} tone={tone} />
-        </>
-      )}
+      <Row style={styles.statusRow}>
+        <Row flex gap="xs" aria-live="polite">
+          <Icon name={isOverLimit ? 'alert-circle' : 'checkmark-circle'} size={16} color={tone} />
+          <AppText variant="label" color={tone} style={styles.shrinkable}>
+            {describeRisk(risk, formatMoney)}
+          </AppText>
+        </Row>
+        <Toggle
+          isCompact
+          title="Include current order"
+          value={credit.includesOrder}
+          onChange={onIncludesOrderChange}
+          style={styles.toggle}
+        />
+      </Row>
+      {hasLimit && <RiskTrack risk={risk} tone={tone} />}
       <Row wrap gap="none" justify="space-between" style={styles.figures}>
         {figures.map((figure) => (
           <AppText key={figure} variant="caption" color="textSecondary">
