@@ -38,7 +38,11 @@ export default function Chip({
       {...props}
     >
       <View
-        style={[styles.pill, isCompact && styles.compactPill, { backgroundColor: colors[background], borderColor: colors[border] }]}
+        style={[
+          styles.pill,
+          isCompact && styles.compactPill,
+          { backgroundColor: colors[background], borderColor: colors[border] },
+        ]}
       >
         {icon && <Icon name={icon} size={17} color={foreground} />}
         <AppText variant="label" color={foreground} numberOfLines={1} style={styles.title}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Radius } from '../constants/theme';
+import { Radius, Size } from '../constants/theme';
 import useColors from '../hooks/useColors';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -29,7 +29,13 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, options.length > 2 && styles.denseSegment, isSelected && selectedStyle]}>
+            <View
+              style={[
+                styles.segment,
+                options.length > 2 && styles.denseSegment,
+                isSelected && selectedStyle,
+              ]}
+            >
               {option.icon ? (
                 <Icon name={option.icon} size={18} color={color} />
               ) : (
@@ -46,7 +52,8 @@ export default function SegmentedControl({ label, options, value, onChange, styl
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: Radius.control },
+  // With a fixed height, Yoga measures the options; without, they would fill a parent row.
+  track: { flexDirection: 'row', height: Size.touchTarget, borderRadius: Radius.control },
   target: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: {
     flexGrow: 1,
