@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Spacing } from '../constants/theme';
 import AppText from './AppText';
@@ -14,6 +15,9 @@ export default function ConfirmationDialog({
   isDestructive,
   onAnswer,
 }) {
+  // A keyboard that is already open would cover the question.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <SheetFrame role="alertdialog" label={title} onDismiss={() => onAnswer(false)}>
       <Column gap="sm" style={styles.content}>

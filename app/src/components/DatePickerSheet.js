@@ -1,4 +1,7 @@
+import { useState } from 'react';
+
 import useServices from '../hooks/useServices';
+import Button from './Button';
 import Sheet from './Sheet';
 
 /** Picks a calendar date with the platform's picker. Open while it is mounted. */
@@ -10,24 +13,33 @@ export default function DatePickerSheet({
   onChange,
   onClose,
 }) {
-  const { datePicker } = useServices();
+  const { Picker, hasOwnDialog, needsConfirmation } = useServices().datePicker;
+  const [unconfirmedDate, setUnconfirmedDate] = useState(null);
+  const shownDate = unconfirmedDate ?? value;
+
+  function applyDate(date) {
+    onClose();
+    onChange(date);
+  }
+
   const picker = (
-    <datePicker.Picker
+    <Picker
       label={title}
-      value={value}
+      value={shownDate}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       onDismiss={onClose}
-      onChange={(date) => {
-        onClose();
-        onChange(date);
-      }}
+      onChange={needsConfirmation ? setUnconfirmedDate : applyDate}
     />
   );
 
-  if (datePicker.hasOwnDialog) return picker;
+  if (hasOwnDialog) return picker;
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      footer={needsConfirmation && <Button title="Done" onPress={() => applyDate(shownDate)} />}
+      onClose={onClose}
+    >
       {picker}
     </Sheet>
   );

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, Spacing } from '../constants/theme';
 import useColors from '../hooks/useColors';
+import FormScrollView from './FormScrollView';
 
 /** A scrolling white page without a header, for screens outside the signed-in app. */
 export default function PlainScreen({ children }) {
@@ -13,12 +14,11 @@ export default function PlainScreen({ children }) {
       behavior="padding"
       style={[styles.page, { backgroundColor: colors.surface, paddingTop: insets.top }]}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + Spacing.xl }]}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

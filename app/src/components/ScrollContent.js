@@ -1,20 +1,20 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CONTENT_COLUMN, Spacing } from '../constants/theme';
 import useRefreshControl from '../hooks/useRefreshControl';
+import FormScrollView from './FormScrollView';
 
 /** Scrolling page content with the page margins, for a bounded number of cards. */
 export default function ScrollContent({ isRefreshable, children, ...props }) {
   const refreshControl = useRefreshControl(isRefreshable);
   return (
-    <ScrollView
+    <FormScrollView
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -2,6 +2,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FontFamily, MAX_FONT_SCALE, Radius, Size, Spacing } from '../constants/theme';
 import useColors from '../hooks/useColors';
+import useImmediateText from '../hooks/useImmediateText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -10,14 +11,14 @@ const MAX_QUERY_LENGTH = 100;
 /** Fills the free width of its row. */
 export default function SearchField({ label, value, onChangeText, ...inputProps }) {
   const colors = useColors();
+  const textProps = useImmediateText({ value, onChangeText });
   return (
     <View style={[styles.box, { backgroundColor: colors.field }]}>
       <Icon name="search" size={18} color="textSecondary" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        value={value}
-        onChangeText={onChangeText}
+        {...textProps}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

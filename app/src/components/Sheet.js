@@ -1,11 +1,12 @@
 import { useLayoutEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DISCARD_CONFIRMATION } from '../constants/messages';
 import { Spacing } from '../constants/theme';
 import useDialogs from '../hooks/useDialogs';
 import AppText from './AppText';
 import Column from './Column';
+import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 import Portal from './Portal';
 import Row from './Row';
@@ -50,9 +51,7 @@ export default function Sheet({ title, subtitle, footer, hasUnsavedChanges, onCl
   return (
     <Portal>
       <SheetFrame label={title} header={header} onDismiss={dismissSheet}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </SheetFrame>
     </Portal>

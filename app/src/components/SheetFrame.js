@@ -30,7 +30,7 @@ export default function SheetFrame({ label, role = 'dialog', header, onDismiss, 
     onUpdate: (event) => dragOffset.set(Math.max(event.translationY, 0)),
     onDeactivate: (event) => {
       dragOffset.set(withTiming(0, ANIMATION));
-      if (event.translationY > DISMISS_DISTANCE) onDismiss();
+      if (!event.canceled && event.translationY > DISMISS_DISTANCE) onDismiss();
     },
   });
   const fadeStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));

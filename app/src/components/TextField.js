@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Limits } from '../constants/limits';
 import { MAX_FONT_SCALE, Radius, Size, Spacing, Typography } from '../constants/theme';
 import useColors from '../hooks/useColors';
+import useImmediateText from '../hooks/useImmediateText';
 import AppText from './AppText';
 import Column from './Column';
 import Icon from './Icon';
@@ -18,6 +19,8 @@ export default function TextField({
   accessory,
   variant = 'body',
   multiline,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -25,6 +28,7 @@ export default function TextField({
 }) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useImmediateText({ value, onChangeText });
   const restingBorder = isFocused ? colors.primary : colors.borderStrong;
   // A line height shifts single-line text off centre on iOS.
   const { fontFamily, fontSize } = Typography[variant];
@@ -58,6 +62,7 @@ export default function TextField({
             multiline && styles.multiline,
             { fontFamily, fontSize, color: colors.text },
           ]}
+          {...textProps}
           {...inputProps}
         />
         {accessory}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, Radius, Spacing } from '../constants/theme';
 import useColors from '../hooks/useColors';
+import useKeyboardHeight from '../hooks/useKeyboardHeight';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -14,6 +15,7 @@ const FOOTER_CLEARANCE = 96;
 export default function Toast({ toast, onHide }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const isError = toast.tone === 'danger';
   const foreground = isError ? 'onFill' : 'onInverse';
 
@@ -29,7 +31,7 @@ export default function Toast({ toast, onHide }) {
       style={[
         styles.container,
         {
-          bottom: insets.bottom + FOOTER_CLEARANCE,
+          bottom: insets.bottom + keyboardHeight + FOOTER_CLEARANCE,
           pointerEvents: toast.actionLabel ? 'auto' : 'none',
         },
       ]}

@@ -44,10 +44,11 @@ function IosDatePicker({ label, ...props }) {
   );
 }
 
+// iOS's calendar reports a change of month as a new date, and a tap on the selected day not at all.
 export const datePicker =
   Platform.OS === 'android'
     ? { Picker: AndroidDatePicker, hasOwnDialog: true }
-    : { Picker: IosDatePicker, hasOwnDialog: false };
+    : { Picker: IosDatePicker, needsConfirmation: true };
 
 const styles = StyleSheet.create({
   calendar: { alignSelf: 'center' },
