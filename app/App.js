@@ -17,9 +17,18 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+// Android mounts the app again in the same JavaScript runtime when it recreates the activity. A
+// second store would open the database again and run a second sync.
+const sessionStores = new WeakMap();
+
+function getSessionStore(services) {
+  if (!sessionStores.has(services)) sessionStores.set(services, createSessionStore(services));
+  return sessionStores.get(services);
+}
+
 /** `services` holds the device adapters; index.js lists them. */
 export default function App({ services }) {
-  const [sessionStore] = useState(() => createSessionStore(services));
+  const [sessionStore] = useState(() => getSessionStore(services));
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   // After a font error, the system font is used.
   if (!areFontsLoaded && !fontError) return null;

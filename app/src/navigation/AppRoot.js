@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,13 +9,19 @@ import RootNavigator from './RootNavigator';
 
 /** The providers around the navigator. `navigationRef` optionally receives the signed-in one. */
 export default function AppRoot({ services, sessionStore, navigationRef }) {
+  function handleRenderError(error) {
+    // RootNavigator hides the splash screen only after it has rendered.
+    SplashScreen.hide();
+    services.crashReporter.reportError(error);
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <ServicesContext value={services}>
           <SessionStoreContext value={sessionStore}>
-            <ErrorBoundary onError={services.crashReporter.reportError}>
+            <ErrorBoundary onError={handleRenderError}>
               <RootNavigator navigationRef={navigationRef} />
             </ErrorBoundary>
           </SessionStoreContext>

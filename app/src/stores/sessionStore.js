@@ -17,8 +17,8 @@ export function createSessionStore(services) {
 
   return createStore((set, get) => {
     async function openSession({ token, user }) {
-      const { openDatabase } = services;
-      const database = await openUserDatabase({ openDatabase, apiBaseUrl, userId: user.id });
+      const { openDatabase, clock } = services;
+      const database = await openUserDatabase({ openDatabase, apiBaseUrl, userId: user.id, clock });
       const apiClient = createApiClient({ baseUrl: apiBaseUrl, token });
       const isCurrentSession = () => get().status === 'signedIn' && get().session.token === token;
       const syncStore = createSyncStore({
@@ -65,22 +65,29 @@ export function createSessionStore(services) {
       await credentialStore.clear();
     }
 
+    async function loadSession() {
+      try {
+        const credentials = await credentialStore.load();
+        if (credentials) await openSession(credentials);
+        else set({ status: 'signedOut' });
+      } catch (error) {
+        crashReporter.reportError(error);
+        set({ status: 'failed' });
+      }
+    }
+
+    let pendingRestore = null;
+
     return {
       status: 'restoring',
       session: null,
       isFirstSync: false,
       isExpired: false,
 
-      /** Opens the stored session without the network. */
-      async restoreSession() {
-        try {
-          const credentials = await credentialStore.load();
-          if (credentials) await openSession(credentials);
-          else set({ status: 'signedOut' });
-        } catch (error) {
-          crashReporter.reportError(error);
-          set({ status: 'failed' });
-        }
+      /** Opens the stored session without the network. Overlapping calls share one attempt. */
+      restoreSession() {
+        pendingRestore ??= loadSession().finally(() => (pendingRestore = null));
+        return pendingRestore;
       },
 
       async signIn({ email, password }) {

@@ -60,3 +60,16 @@ test('"Today" becomes "Yesterday" when the app returns after midnight', async ()
 
   expect(screen.getByText(/^Yesterday, /)).toBeOnTheScreen();
 });
+
+test('the sync status shows before the queries of a newly opened tab answer', async () => {
+  const { database, navigationRef } = await renderApp();
+  await screen.findByRole('button', { name: 'Sync status: Offline' });
+  const { promise: blockedQuery, resolve: unblockQueries } = Promise.withResolvers();
+  database.transaction(() => blockedQuery);
+
+  await act(async () => navigationRef.navigate('Tabs', { screen: 'MoreTab' }));
+  const pill = screen.queryByRole('button', { name: 'Sync status: Offline' });
+  await act(async () => unblockQueries());
+
+  expect(pill).not.toBeNull();
+});
