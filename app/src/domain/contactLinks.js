@@ -7,7 +7,7 @@ const MIN_PHONE_DIGITS = 3;
 /** Returns the first number in `phone`, without separators, extension or trunk prefix. */
 function parsePhoneNumber(phone) {
   const [firstNumber = ''] =
-    phone.replace('(0)', '').match(/\+?\s*\(?\d[\d\s().-]*(\/\d[\d\s.-]*)?/) ?? [];
+    phone.replace('(0)', '').match(/\+?\s*\(?\d[\d\s().-]*(\/\s*\d[\d\s.-]*)?/) ?? [];
   const [areaCode, subscriberNumber = ''] = firstNumber
     .split('/')
     .map((part) => part.replace(/[^\d+]/g, ''));
@@ -31,9 +31,11 @@ export function buildEmailUrl({ email }) {
   return match && `mailto:${encodeURIComponent(match[1])}@${encodeURIComponent(match[2])}`;
 }
 
-/** Appends the town unless the address already names it. */
+/** Appends the town unless the address names it after the street, which may be named after it. */
 export function formatAddress({ postalAddress, town }) {
-  return [postalAddress, !postalAddress.includes(town) && town].filter(Boolean).join(', ');
+  const [, ...laterParts] = postalAddress.split(/[,\n]/);
+  const namesTown = laterParts.some((part) => part.includes(town));
+  return [postalAddress, !namesTown && town].filter(Boolean).join(', ');
 }
 
 /** `platform` is Platform.OS. A customer without coordinates is found by its address. */

@@ -56,6 +56,8 @@ export default function usePosition() {
   }, [location, isFocused, isForeground, attempt]);
 
   function retry() {
+    // iOS shows no permission prompt while location is off.
+    permissionRequest.current = null;
     setState({ status: 'locating', position: null, origin: null });
     setAttempt(attempt + 1);
   }

@@ -1,5 +1,4 @@
 import { deleteEditableRecord, saveVisits } from '../db/editableRecords';
-import { isCustomerDue } from '../domain/visitSchedule';
 import { formatCount } from '../utils/text';
 import useDialogs from './useDialogs';
 import useFormatter from './useFormatter';
@@ -26,9 +25,6 @@ export default function useVisitActions() {
   }
 
   const [planVisits] = useGuardedAction(async (customers, date) => {
-    if (customers.length === 1 && isCustomerDue(customers[0], date)) {
-      return showToast({ message: `${customers[0].name} is already due ${formatDay(date)}` });
-    }
     await createVisits(customers, { date, outcome: 'planned', reason: '' });
     const subject =
       customers.length === 1 ? customers[0].name : formatCount(customers.length, 'customer');

@@ -3,6 +3,7 @@ import {
   buildDirectionsUrl,
   buildEmailUrl,
   buildSmsUrl,
+  formatAddress,
 } from '../../src/domain/contactLinks';
 import { buildCustomer } from '../support/builders';
 
@@ -51,4 +52,14 @@ test('there are no directions without coordinates and address', () => {
   expect(
     buildDirectionsUrl(buildCustomer({ lat: null, lng: null, postalAddress: '' }), 'ios'),
   ).toBeNull();
+});
+
+test('a slash between spaces still joins the area code and the number', () => {
+  expect(buildCallUrl({ phone: '030 / 123456' })).toBe('tel:030123456');
+});
+
+test('a street named after the town does not stand for the town', () => {
+  expect(formatAddress({ postalAddress: '12 Ashcombe Road', town: 'Ashcombe' })).toBe(
+    '12 Ashcombe Road, Ashcombe',
+  );
 });

@@ -249,3 +249,18 @@ test('"Plan route" opens the map for the selected day', async () => {
     params: { date: '2027-01-11', routeId: null },
   });
 });
+
+test('a customer due on another route can be added to the selected one', async () => {
+  await renderRouteDay({
+    tables: {
+      customers: buildCustomers({ name: 'Quay Deli' }, { name: 'Hill Shop', routeId: 'route-2' }),
+    },
+    prepare: (database) => setSetting(database, 'routeDayRoute', { routeId: 'route-1' }),
+  });
+  await expectListedNames(['Quay Deli']);
+
+  await pressButton('Add a customer');
+  await pressButton(/^Hill Shop/);
+
+  await expectListedNames(['Quay Deli', 'Hill Shop']);
+});

@@ -124,3 +124,26 @@ test('a build without a map still lists the stops', async () => {
 
   expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
 });
+
+test('"First 25" skips the customers already visited', async () => {
+  const customers = Array.from({ length: 27 }, (_, index) =>
+    buildCustomer({ id: `customer-${index + 1}`, name: `Bar ${index + 1}`, visitOrder: index }),
+  );
+  await renderMap({ customers, orders: [buildOrder()] });
+
+  await pressButton('Choose');
+  await pressButton('First 25');
+
+  expect(screen.getByRole('checkbox', { name: 'Bar 1' })).not.toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Bar 26' })).toBeChecked();
+});
+
+test('"Try again" asks for the permission, which iOS does not while location is off', async () => {
+  const requestPermission = jest.fn(async () => false);
+  const location = { ...createFakeLocation({ condition: 'disabled' }), requestPermission };
+  await renderMap({ services: { location } });
+
+  await pressButton('Try again');
+
+  expect(requestPermission).toHaveBeenCalledTimes(2);
+});

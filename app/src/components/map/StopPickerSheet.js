@@ -9,12 +9,14 @@ import Row from '../Row';
 import Sheet from '../Sheet';
 
 export default function StopPickerSheet({ customers, includedIds, onChange, onClose }) {
-  const selectableIds = customers.slice(0, MAX_ROUTE_STOPS).map(({ id }) => id);
+  const exceedsLimit = customers.length > MAX_ROUTE_STOPS;
+  const unvisitedFirst = [...customers].sort((left, right) => left.isVisited - right.isVisited);
+  const selectableIds = unvisitedFirst.slice(0, MAX_ROUTE_STOPS).map(({ id }) => id);
   const footer = (
     <Row>
       <Button title="None" variant="secondary" onPress={() => onChange([])} />
       <Button
-        title={customers.length > MAX_ROUTE_STOPS ? `First ${MAX_ROUTE_STOPS}` : 'All'}
+        title={exceedsLimit ? `First ${MAX_ROUTE_STOPS}` : 'All'}
         variant="secondary"
         onPress={() => onChange(selectableIds)}
       />

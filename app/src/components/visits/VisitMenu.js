@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { isCustomerDue } from '../../domain/visitSchedule';
+import useDialogs from '../../hooks/useDialogs';
 import useVisitActions from '../../hooks/useVisitActions';
 import DatePickerSheet from '../DatePickerSheet';
 import NoSaleSheet from './NoSaleSheet';
@@ -7,9 +9,16 @@ import VisitMenuSheet from './VisitMenuSheet';
 
 /** The visit menu of `customer`, closed while that is null. Stays mounted for its later sheets. */
 export default function VisitMenu({ customer, date, onClose }) {
-  const { planVisits } = useVisitActions();
+  const { planVisits, formatDay } = useVisitActions();
+  const { showToast } = useDialogs();
   const [noSaleProps, setNoSaleProps] = useState(null);
   const [customerToPlan, setCustomerToPlan] = useState(null);
+
+  function planVisit(visitDate) {
+    if (!isCustomerDue(customerToPlan, visitDate)) return planVisits([customerToPlan], visitDate);
+    showToast({ message: `${customerToPlan.name} is already due ${formatDay(visitDate)}` });
+  }
+
   return (
     <>
       {customer && (
@@ -26,7 +35,7 @@ export default function VisitMenu({ customer, date, onClose }) {
         <DatePickerSheet
           title="Day of the visit"
           value={date}
-          onChange={(visitDate) => planVisits([customerToPlan], visitDate)}
+          onChange={planVisit}
           onClose={() => setCustomerToPlan(null)}
         />
       )}
