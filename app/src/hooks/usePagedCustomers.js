@@ -1,7 +1,6 @@
-import { useState } from 'react';
-
 import { CUSTOMER_PAGE_SIZE } from '../db/customerRows';
 import useLocalQuery from './useLocalQuery';
+import usePageLimit from './usePageLimit';
 
 const skipQuery = async () => null;
 
@@ -12,18 +11,15 @@ const skipQuery = async () => null;
  */
 export default function usePagedCustomers(queryFunction, criteria, otherParameters) {
   const criteriaKey = JSON.stringify(criteria);
-  const [paging, setPaging] = useState(null);
-  const limit = paging?.criteriaKey === criteriaKey ? paging.limit : CUSTOMER_PAGE_SIZE;
+  const [limit, doubleLimit] = usePageLimit(CUSTOMER_PAGE_SIZE, criteriaKey);
   const query = useLocalQuery(criteria ? queryFunction : skipQuery, {
     ...criteria,
     ...otherParameters,
     limit,
   });
 
-  // Each load reads the list from its start, so doubling keeps the total work linear.
   function loadMore() {
-    if (!query.isStale && query.data?.matchCount > limit)
-      setPaging({ criteriaKey, limit: limit * 2 });
+    if (!query.isStale && query.data?.matchCount > limit) doubleLimit();
   }
 
   return {

@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import useIsNarrow from '../../hooks/useIsNarrow';
 import Button from '../Button';
 import Row from '../Row';
 import SearchField from '../SearchField';
 import CustomerSortSheet, { SORT_NAMES } from './CustomerSortSheet';
-
-const MIN_WIDTH_FOR_SORT_NAME = 360;
 
 /** The search field and sort button of a customer list. `children` follow them. */
 export default function CustomerToolbar({
@@ -16,7 +14,7 @@ export default function CustomerToolbar({
   onChangeSort,
   children,
 }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isSorting, setIsSorting] = useState(false);
   const sortName = SORT_NAMES[sort.field];
   return (
@@ -28,7 +26,7 @@ export default function CustomerToolbar({
         onChangeText={onChangeSearchText}
       />
       <Button
-        title={width / fontScale >= MIN_WIDTH_FOR_SORT_NAME ? sortName : undefined}
+        title={isNarrow ? undefined : sortName}
         label={`Sort: ${sortName}, ${sort.isDescending ? 'descending' : 'ascending'}`}
         icon={sort.isDescending ? 'arrow-down' : 'swap-vertical'}
         variant="field"

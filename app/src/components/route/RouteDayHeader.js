@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import useFormatter from '../../hooks/useFormatter';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { addCalendarDays } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import AppText from '../AppText';
@@ -15,15 +16,13 @@ import Touchable from '../Touchable';
 import RoutePickerSheet, { ALL_ROUTES_NAME } from './RoutePickerSheet';
 import WeekStrip from './WeekStrip';
 
-const MIN_WIDTH_FOR_FULL_HEADER = 360;
 const MAX_LARGE_TITLE_LENGTH = 12;
 
 /** The route, date and week of Route day. `routeDay` comes from useRouteDay. */
 export default function RouteDayHeader({ routeDay, onOpenPlan, onAddCustomer }) {
   const { date, today, route, routes, routeId, dueCounts, selectDate, selectRoute } = routeDay;
   const { formatDate } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_HEADER;
+  const isNarrow = useIsNarrow();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const routeName = route?.name ?? ALL_ROUTES_NAME;
