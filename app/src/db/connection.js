@@ -7,10 +7,12 @@
  * @property {(work: (transaction: Database) => Promise<unknown>, options?: { isSilent?: boolean })
  *   => Promise<unknown>} transaction Inside `work`, use only its argument: the outer object waits
  *   for the transaction to end. `isSilent` commits without notifying subscribers.
+ * @property {{ now: () => Date }} clock The source of the timestamps that writes store.
  */
 
-function createTransaction(connection, onChange) {
+function createTransaction({ connection, clock, onChange }) {
   const transaction = {
+    clock,
     getAll: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
     getFirst: async (sql, parameters) => (await transaction.getAll(sql, parameters))[0] ?? null,
     async run(sql, parameters = []) {
@@ -28,9 +30,9 @@ function createTransaction(connection, onChange) {
  * Serializes all access to an expo-sqlite connection. Its own transaction helpers let statements
  * of other callers run inside an open transaction.
  */
-export function createDatabase(connection) {
+export function createDatabase(connection, clock) {
   const listeners = new Set();
-  const reader = createTransaction(connection, () => {});
+  const reader = createTransaction({ connection, clock, onChange() {} });
   let queueTail = Promise.resolve();
 
   function enqueue(task) {
@@ -42,7 +44,7 @@ export function createDatabase(connection) {
   async function runAtomically(work, onChange) {
     await connection.execAsync('BEGIN IMMEDIATE');
     try {
-      const result = await work(createTransaction(connection, onChange));
+      const result = await work(createTransaction({ connection, clock, onChange }));
       await connection.execAsync('COMMIT');
       return result;
     } catch (error) {
@@ -64,6 +66,7 @@ export function createDatabase(connection) {
   }
 
   return {
+    clock,
     getAll: (sql, parameters) => enqueue(() => reader.getAll(sql, parameters)),
     getFirst: (sql, parameters) => enqueue(() => reader.getFirst(sql, parameters)),
     run: (sql, parameters) => transaction((writer) => writer.run(sql, parameters)),

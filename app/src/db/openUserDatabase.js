@@ -25,8 +25,9 @@ export function createDatabaseName({ apiBaseUrl, userId }) {
 }
 
 /** Opens and migrates the database file of one user on one server. */
-export async function openUserDatabase({ openDatabase, apiBaseUrl, userId }) {
-  const database = createDatabase(await openDatabase(createDatabaseName({ apiBaseUrl, userId })));
+export async function openUserDatabase({ openDatabase, apiBaseUrl, userId, clock }) {
+  const connection = await openDatabase(createDatabaseName({ apiBaseUrl, userId }));
+  const database = createDatabase(connection, clock);
   try {
     await database.execute(CONNECTION_PRAGMAS);
     await migrateDatabase(database);

@@ -47,12 +47,15 @@ export function saveRecord(database, { kind, record }) {
     }
     const syncVersion = (current?.syncVersion ?? 0) + 1;
     const columns = await listColumns(transaction, RECORD_KINDS[kind].table);
+    const payload = serializePayload(record, columns);
+    const queuedAt = transaction.clock.now().toISOString();
     await transaction.run(
-      `INSERT INTO outbox (kind, id, customerId, syncVersion, wasSent, payload, status)
-       VALUES (?, ?, ?, ?, ?, ?, 'Pending')
+      `INSERT INTO outbox (kind, id, customerId, syncVersion, wasSent, queuedAt, payload, status)
+       VALUES (?, ?, ?, ?, ?, ?, ?, 'Pending')
        ON CONFLICT DO UPDATE SET syncVersion = excluded.syncVersion, payload = excluded.payload,
+         queuedAt = iif(status IN ('Pending', 'Sending'), queuedAt, excluded.queuedAt),
          status = 'Pending', rejectionReason = '', isStored = 0`,
-      [kind, id, customerId, syncVersion, current?.wasSent ?? 0, serializePayload(record, columns)],
+      [kind, id, customerId, syncVersion, current?.wasSent ?? 0, queuedAt, payload],
     );
     return { syncVersion };
   });

@@ -28,9 +28,9 @@ const RECORDS_SQL = Object.entries(RECORD_KINDS)
 async function listRecords(database, { sellerCode, today = null }) {
   const rows = await database.getAll(
     `SELECT records.*, outbox.isStored = 0 AS isUnstored,
-       coalesce(outbox.payload ->> 'updatedAt', records.createdAt) AS savedAt
+       coalesce(outbox.queuedAt, records.createdAt) AS savedAt
      FROM (${RECORDS_SQL}) AS records LEFT JOIN outbox USING (kind, id)
-     ORDER BY savedAt DESC, id`,
+     ORDER BY savedAt DESC, records.createdAt DESC, id`,
     // The ERP's own incidents and managers both have an empty sellerCode.
     { $sellerCode: sellerCode || null, $today: today },
   );

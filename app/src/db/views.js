@@ -1,4 +1,3 @@
-import { Scale } from '../utils/decimal';
 import { buildFieldSql, buildScaledSql, joinColumnNames, listColumns } from './columns';
 import { RECORD_KINDS } from './recordKinds';
 
@@ -37,37 +36,24 @@ function buildRecordViews(kind, columns) {
     CREATE TEMP VIEW ${name} AS SELECT * FROM all_${name} ${locksWhenSent ? '' : 'WHERE NOT deleted'};`;
 }
 
-const buildItemDecimalSql = (field, scale) => buildScaledSql(`item.value ->> '${field}'`, scale);
+const ITEM_AMOUNT_SQL = buildScaledSql("item.value ->> 'amount'");
 
-const ITEM_VIEWS = `
-  CREATE TEMP VIEW order_lines AS
-  SELECT orders.id AS orderId, customerId, sellerCode, date, status, isEffective,
-    item.key AS lineIndex, item.value ->> 'id' AS id, item.value ->> 'productId' AS productId,
-    item.value ->> 'productCode' AS productCode, item.value ->> 'productName' AS productName,
-    ${buildItemDecimalSql('qty', Scale.quantity)} AS qty,
-    item.value ->> 'unit' AS unit, item.value ->> 'unitsPerPack' AS unitsPerPack,
-    ${buildItemDecimalSql('price', Scale.price)} AS price,
-    item.value ->> 'discountType' AS discountType,
-    ${buildItemDecimalSql('discountValue', Scale.discountValue)} AS discountValue,
-    ${buildItemDecimalSql('taxRate', Scale.taxRate)} AS taxRate
-  FROM orders, jsonb_each(orders.lines) AS item;
-
+const RECEIPT_ITEM_VIEWS = `
   CREATE TEMP VIEW receipt_payments AS
-  SELECT receipts.id AS receiptId, customerId, sellerCode, date, status, isEffective,
-    item.value ->> 'method' AS method, ${buildItemDecimalSql('amount')} AS amount,
+  SELECT receipts.id AS receiptId, item.value ->> 'method' AS method, ${ITEM_AMOUNT_SQL} AS amount,
     item.value ->> 'reference' AS reference
   FROM receipts, jsonb_each(receipts.payments) AS item;
 
   CREATE TEMP VIEW receipt_allocations AS
   SELECT receipts.id AS receiptId, customerId, status, isEffective,
-    item.value ->> 'debtId' AS debtId, ${buildItemDecimalSql('amount')} AS amount
+    item.value ->> 'debtId' AS debtId, ${ITEM_AMOUNT_SQL} AS amount
   FROM receipts, jsonb_each(receipts.allocations) AS item;`;
 
 // A receipt counts in exactly one of three places: in `paid` once the ERP lists it as posted, else
 // in the outbox while it is there, else in the server's unpostedAllocations. Receipts download
 // after debts, so a downloaded rejection overrides the debt's list.
 const SERVER_UNPOSTED_SQL = `
-  SELECT coalesce(sum(${buildItemDecimalSql('amount')}), 0)
+  SELECT coalesce(sum(${ITEM_AMOUNT_SQL}), 0)
   FROM jsonb_each(debts.unpostedAllocations) AS item
   WHERE NOT EXISTS (
       SELECT 1 FROM outbox
@@ -77,7 +63,7 @@ const SERVER_UNPOSTED_SQL = `
       WHERE id = item.value ->> 'receiptId' AND status = 'Rejected')`;
 
 const OUTBOX_UNPOSTED_SQL = `
-  SELECT coalesce(sum(${buildItemDecimalSql('amount')}), 0)
+  SELECT coalesce(sum(${ITEM_AMOUNT_SQL}), 0)
   FROM outbox, jsonb_each(outbox.payload, '$.allocations') AS item
   WHERE outbox.kind = 'receipt' AND outbox.customerId = debts.customerId
     AND outbox.status NOT IN ('Rejected', 'Conflict') AND outbox.payload ->> 'resolution' IS NULL
@@ -100,5 +86,5 @@ export async function createViews(database) {
   for (const [kind, { table }] of Object.entries(RECORD_KINDS)) {
     await database.execute(buildRecordViews(kind, await listColumns(database, table)));
   }
-  await database.execute(ITEM_VIEWS + DEBT_BALANCES_VIEW);
+  await database.execute(RECEIPT_ITEM_VIEWS + DEBT_BALANCES_VIEW);
 }

@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getUploadSummary } from '../db/syncQueries';
 import { getSyncState } from '../db/syncState';
 import { ApiError, isUnreachableError } from '../services/apiErrors';
 import { synchronize } from '../sync/synchronize';
 import { createSyncQueue } from '../sync/syncQueue';
 import { isSendingAutomatically, subscribeToSyncTriggers } from '../sync/syncTriggers';
 
-function hasFailedUpload({ error, progress }) {
+function hasFailedUpload({ error, progress, uploadSummary }) {
   const { done = 0, total = 0 } = progress?.upload ?? {};
-  return done < total && !isUnreachableError(error);
+  return done < total && uploadSummary.pendingCount > 0 && !isUnreachableError(error);
 }
 
 /**
@@ -16,20 +17,36 @@ function hasFailedUpload({ error, progress }) {
  * - `error` is null or `{ kind, mode }` of the last sync: an ApiError kind, or `local`.
  * - `progress` is `{ upload?, download? }` of the current or last sync that the user can follow.
  * - `isBackground` marks a running sync that started by itself after the first one.
- * - `syncState` is null until it is loaded, then as `getSyncState` returns it.
+ * - `manualRequestCount` counts the calls of `runSync` that are running or waiting.
+ * - `syncState` and `uploadSummary` are null until they are loaded, then as `getSyncState` and
+ *   `getUploadSummary` return them.
  */
-export function createSyncStore({ database, apiClient, services, token, ...callbacks }) {
+export function createSyncStore({ database, apiClient, services, user, token, ...callbacks }) {
   const { clock, network, crashReporter } = services;
   const abortController = new AbortController();
   const { signal } = abortController;
-  let unsubscribeFromTriggers = null;
+  let unsubscribers = [];
+  let { sellerCode } = user;
 
   return createStore((set, get) => {
+    async function loadLocalState() {
+      const [syncState, uploadSummary] = await Promise.all([
+        getSyncState(database),
+        getUploadSummary(database, { sellerCode }),
+      ]);
+      set({ syncState, uploadSummary });
+    }
+
+    function handleUser(changedUser) {
+      sellerCode = changedUser.sellerCode;
+      callbacks.onUserChanged(changedUser);
+    }
+
     async function performSync({ mode, isAutomatic }) {
-      const syncState = await getSyncState(database);
-      const isBackground = isAutomatic && syncState.lastFullAt !== null;
+      await loadLocalState();
+      const isBackground = isAutomatic && get().syncState.lastFullAt !== null;
       const isOnline = await network.isOnline();
-      set({ syncState, isOnline });
+      set({ isOnline });
       if (!isOnline) throw new ApiError({ kind: 'offline' });
 
       const includesUpload = !isAutomatic || (await isSendingAutomatically(database));
@@ -41,11 +58,11 @@ export function createSyncStore({ database, apiClient, services, token, ...callb
         signal,
         mode,
         includesUpload,
-        onUser: callbacks.onUserChanged,
+        onUser: handleUser,
         onProgress(update) {
           if (!isBackground) set({ progress: { ...get().progress, ...update } });
         },
-      }).finally(async () => set({ syncState: await getSyncState(database) }));
+      }).finally(loadLocalState);
 
       // A download alone does not repair a failed upload, so Retry stays on offer.
       const error = !includesUpload && hasFailedUpload(get()) ? get().error : null;
@@ -77,27 +94,38 @@ export function createSyncStore({ database, apiClient, services, token, ...callb
       isOnline: true,
       error: null,
       progress: null,
+      manualRequestCount: 0,
       syncState: null,
+      uploadSummary: null,
       completedSyncCount: 0,
 
       /** Uploads, then downloads. Never rejects; a failure is in `error`. */
-      runSync: ({ mode }) => queue.enqueue({ mode, isAutomatic: false }),
+      async runSync({ mode }) {
+        const { isRunning, isBackground, progress, manualRequestCount } = get();
+        const isFollowed = isRunning && !isBackground;
+        set({ manualRequestCount: manualRequestCount + 1, progress: isFollowed ? progress : {} });
+        await queue.enqueue({ mode, isAutomatic: false });
+        set({ manualRequestCount: get().manualRequestCount - 1 });
+      },
 
       /** Subscribes to the automatic triggers and downloads, in full if it never has. */
       start() {
-        unsubscribeFromTriggers ??= subscribeToSyncTriggers({
-          database,
-          services,
-          token,
-          onTrigger: runAutomaticSync,
-          onNetworkChange: (isOnline) => set({ isOnline }),
-        });
+        unsubscribers = [
+          database.subscribe(() => loadLocalState().catch(crashReporter.reportError)),
+          subscribeToSyncTriggers({
+            database,
+            services,
+            token,
+            onTrigger: runAutomaticSync,
+            onNetworkChange: (isOnline) => set({ isOnline }),
+          }),
+        ];
         return runAutomaticSync();
       },
 
       /** Aborts the current request for good. The database can close once this resolves. */
       stop() {
-        unsubscribeFromTriggers?.();
+        unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
         abortController.abort();
         return queue.waitUntilIdle();
       },

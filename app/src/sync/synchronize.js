@@ -4,7 +4,7 @@ import { uploadOutbox } from './upload';
 // After these failures the server is still reachable and accepts the token.
 const DOWNLOADABLE_ERROR_KINDS = ['server', 'refused'];
 
-async function downloadAndRepair({ mode, onProgress, onUser, ...context }) {
+async function downloadAndRepair({ mode, canUpload, onProgress, onUser, ...context }) {
   let requeuedCount = 0;
   async function runDownload(options) {
     const result = await downloadChanges({ ...context, ...options });
@@ -21,7 +21,7 @@ async function downloadAndRepair({ mode, onProgress, onUser, ...context }) {
   if (wasResumed) await runDownload({ mode: 'diff' });
 
   // The seller already sent what the server lost, so sending it again needs no consent.
-  if (requeuedCount > 0) {
+  if (requeuedCount > 0 && canUpload) {
     await uploadOutbox({ ...context, includesPending: false });
     await runDownload({ mode: 'diff' });
   }
@@ -39,8 +39,10 @@ export async function synchronize({ includesUpload, ...options }) {
     }
   } catch (error) {
     // An upload that keeps failing must not keep prices and debts from the phone.
-    if (DOWNLOADABLE_ERROR_KINDS.includes(error.kind)) await downloadAndRepair(options);
+    if (DOWNLOADABLE_ERROR_KINDS.includes(error.kind)) {
+      await downloadAndRepair({ ...options, canUpload: false });
+    }
     throw error;
   }
-  await downloadAndRepair(options);
+  await downloadAndRepair({ ...options, canUpload: true });
 }

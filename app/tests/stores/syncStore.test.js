@@ -1,7 +1,8 @@
 import { saveRecord } from '../../src/db/outbox';
 import { setSetting } from '../../src/db/settings';
 import { createSyncStore } from '../../src/stores/syncStore';
-import { buildOrder } from '../support/builders';
+import { buildOrder, buildUser } from '../support/builders';
+import { buildDownloadPage } from '../support/downloadPages';
 import {
   createFailure,
   createScriptedApi,
@@ -29,7 +30,8 @@ beforeEach(async () => {
   apiClient = createScriptedApi();
   services = createTestServices({ isOnline: true });
   onUnauthorized = jest.fn();
-  store = createSyncStore({ database, apiClient, services, onUnauthorized, onUserChanged() {} });
+  const callbacks = { onUnauthorized, onUserChanged() {} };
+  store = createSyncStore({ database, apiClient, services, user: buildUser(), ...callbacks });
   await store.getState().start();
 });
 
@@ -110,6 +112,18 @@ test('an automatic download does not hide a 5xx on the upload', async () => {
   await waitForNextSync();
 
   expect(store.getState().error).toEqual({ kind: 'server', mode: 'diff' });
+});
+
+test('a download that confirms the upload behind a 5xx clears the failure', async () => {
+  await saveOrder();
+  apiClient.upload.mockImplementation(createFailure('server', 502));
+  await runSync();
+  apiClient.download.mockResolvedValue(buildDownloadPage({ tables: { orders: [buildOrder()] } }));
+
+  services.pushService.emitMessage();
+  await waitForNextSync();
+
+  expect(store.getState().error).toBeNull();
 });
 
 test('an automatic download clears the failure of an earlier download', async () => {

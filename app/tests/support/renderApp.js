@@ -65,7 +65,12 @@ export async function renderApp({
 } = {}) {
   const services = createServices({ ...options, credentials: { token: 'test-token', user } });
   const { openDatabase, apiBaseUrl, clock } = services;
-  const setupDatabase = await openUserDatabase({ openDatabase, apiBaseUrl, userId: user.id });
+  const setupDatabase = await openUserDatabase({
+    openDatabase,
+    apiBaseUrl,
+    userId: user.id,
+    clock,
+  });
   if (tables)
     await seedDatabase(setupDatabase, tables, { header: { user, ...header }, now: clock.now() });
   await prepare?.(setupDatabase);

@@ -11,6 +11,7 @@ export function createTestDatabase() {
     openDatabase: () => openNodeDatabase(),
     apiBaseUrl: 'https://routebook.test',
     userId: 'user-1',
+    clock: { now: () => TEST_NOW },
   });
 }
 

@@ -1,9 +1,15 @@
 import { saveRecord } from '../../src/db/outbox';
 import { getSyncState } from '../../src/db/syncState';
 import { synchronize } from '../../src/sync/synchronize';
-import { buildOrder, buildProduct, buildRemark, buildUser } from '../support/builders';
+import {
+  buildIncident,
+  buildOrder,
+  buildProduct,
+  buildRemark,
+  buildUser,
+} from '../support/builders';
 import { buildDownloadPage, TEST_NOW } from '../support/downloadPages';
-import { createFailure, createScriptedApi } from '../support/scriptedApi';
+import { createFailure, createScriptedApi, createUploadResponder } from '../support/scriptedApi';
 import { createTestDatabase, seedDatabase } from '../support/testDatabase';
 
 const clock = { now: () => TEST_NOW };
@@ -103,6 +109,20 @@ test('an upload without a connection starts no download', async () => {
   expect(listQueries()).toEqual([]);
 });
 
+test('deleting a remark that another phone has deleted is no conflict', async () => {
+  const deletedRemark = buildRemark({ deleted: true });
+  await seedDatabase(database, { remarks: [buildRemark()] });
+  await saveRecord(database, { kind: 'remark', record: deletedRemark });
+  apiClient.upload.mockImplementation(
+    createUploadResponder(() => ({ status: 'Conflict', isStored: false, serverSyncVersion: 2 })),
+  );
+  queuePage({ tables: { remarks: [{ ...deletedRemark, syncVersion: 2 }] } });
+
+  await runSync({ includesUpload: true });
+
+  expect(await database.getAll('SELECT status FROM outbox')).toEqual([]);
+});
+
 describe('after a server restore', () => {
   const listUploadedRecords = () =>
     apiClient.upload.mock.calls.flatMap(([batch]) => Object.values(batch).flat());
@@ -124,6 +144,27 @@ describe('after a server restore', () => {
     await runSync();
 
     expect(listUploadedRecords()).toMatchObject([{ id: 'remark-1', syncVersion: 2 }]);
+  });
+
+  test("another seller's incident at a lower syncVersion is not sent", async () => {
+    const incident = buildIncident({ sellerCode: 'S2' });
+    await seedDatabase(database, { incidents: [{ ...incident, syncVersion: 2 }] });
+    queuePage({ reset: true, tables: { incidents: [incident] } });
+
+    await runSync();
+
+    expect(listUploadedRecords()).toEqual([]);
+  });
+
+  test('a 5xx on the upload is not followed by a second upload', async () => {
+    await seedDatabase(database, { orders: [buildOrder()] });
+    await saveRecord(database, { kind: 'order', record: buildOrder({ id: 'ready' }) });
+    apiClient.upload.mockImplementation(createFailure('server', 500));
+    queuePage({ reset: true });
+
+    await runSync({ includesUpload: true }).catch(() => {});
+
+    expect(listUploadedRecords()).toMatchObject([{ id: 'ready' }]);
   });
 
   test('a Ready order is not sent along by an automatic sync', async () => {

@@ -9,6 +9,8 @@ import { createApiClient } from '../../../app/src/services/apiClient';
 import { synchronize } from '../../../app/src/sync/synchronize';
 import { openNodeDatabase } from '../../../app/tests/support/openNodeDatabase';
 
+const clock = { now: () => new Date() };
+
 export class AppKilledError extends Error {}
 
 export async function signIn(stack, { email, password }) {
@@ -39,16 +41,19 @@ export async function openPhone({ user, apiBaseUrl, apiClient }) {
     };
   }
 
+  const openPhoneDatabase = () =>
+    openUserDatabase({ openDatabase, apiBaseUrl, userId: user.id, clock });
+
   const phone = {
     user,
     apiClient,
-    database: await openUserDatabase({ openDatabase, apiBaseUrl, userId: user.id }),
+    database: await openPhoneDatabase(),
 
     runSync: (options) =>
       synchronize({
         database: phone.database,
         apiClient,
-        clock: { now: () => new Date() },
+        clock,
         mode: 'diff',
         includesUpload: true,
         ...options,
@@ -63,7 +68,7 @@ export async function openPhone({ user, apiBaseUrl, apiClient }) {
     async restart() {
       await phone.database.close();
       remainingStatementCount = Infinity;
-      phone.database = await openUserDatabase({ openDatabase, apiBaseUrl, userId: user.id });
+      phone.database = await openPhoneDatabase();
     },
 
     /** Returns every table but the settings, with its rows sorted. */

@@ -9,27 +9,30 @@ import { listSellerCodes } from './visibility';
  */
 export async function requeueLostRecords(transaction, { header: { user }, stagedCounts }) {
   if (user.role !== 'seller') return 0;
+  const queuedAt = transaction.clock.now().toISOString();
   let requeuedCount = 0;
-  for (const [kind, { name, table }] of Object.entries(RECORD_KINDS)) {
+  for (const [kind, { name, table, locksWhenSent }] of Object.entries(RECORD_KINDS)) {
     const stagedVersionsSql = stagedCounts[name]
       ? `SELECT id, max(syncVersion) AS syncVersion FROM staged_${table} GROUP BY id`
       : 'SELECT NULL AS id, NULL AS syncVersion';
     const lostRows = await transaction.getAll(
       `SELECT downloaded.* FROM ${table} AS downloaded
        LEFT JOIN (${stagedVersionsSql}) AS staged ON staged.id = +downloaded.id
-       WHERE (staged.syncVersion < downloaded.syncVersion
-           OR (staged.id IS NULL AND downloaded.sellerCode = ?))
-         AND downloaded.id NOT IN (SELECT id FROM outbox WHERE kind = ?)`,
-      [user.sellerCode, kind],
+       WHERE iif(downloaded.sellerCode = $sellerCode,
+           staged.id IS NULL OR staged.syncVersion < downloaded.syncVersion,
+           $isShared AND staged.syncVersion < downloaded.syncVersion)
+         AND downloaded.id NOT IN (SELECT id FROM outbox WHERE kind = $kind)`,
+      // Only a kind that stays editable can hold this seller's edit of another seller's record.
+      { $sellerCode: user.sellerCode, $isShared: !locksWhenSent, $kind: kind },
     );
     const columns = await listColumns(transaction, table);
     for (const row of lostRows) {
       const payload = serializePayload(toWireRow(row, columns), columns);
       // The ERP may have booked the record, so it starts locked.
       await transaction.run(
-        `INSERT INTO outbox (kind, id, customerId, syncVersion, payload, status, wasSent)
-         VALUES (?, ?, ?, ?, ?, 'Sending', 1)`,
-        [kind, row.id, row.customerId, row.syncVersion, payload],
+        `INSERT INTO outbox (kind, id, customerId, syncVersion, queuedAt, payload, status, wasSent)
+         VALUES (?, ?, ?, ?, ?, ?, 'Sending', 1)`,
+        [kind, row.id, row.customerId, row.syncVersion, queuedAt, payload],
       );
     }
     requeuedCount += lostRows.length;
@@ -80,6 +83,18 @@ async function removeConfirmedEntries(transaction, { kind, user }) {
   return confirmed.changes + outOfScope.changes;
 }
 
+/** A deletion conflicts with the same deletion from another phone, but leaves nothing to decide. */
+async function removeRepeatedDeletions(transaction, { kind }) {
+  const { table, locksWhenSent } = RECORD_KINDS[kind];
+  if (locksWhenSent) return 0;
+  const { changes } = await transaction.run(
+    `DELETE FROM outbox WHERE kind = ? AND status = 'Conflict' AND payload ->> 'deleted'
+       AND EXISTS (SELECT 1 FROM ${table} WHERE id = outbox.id AND deleted)`,
+    [kind],
+  );
+  return changes;
+}
+
 async function requeueEntries(transaction, { kind, isFull }) {
   const { table, locksWhenSent } = RECORD_KINDS[kind];
   const buildExistsSql = (condition) =>
@@ -106,6 +121,7 @@ export async function reconcileOutbox(transaction, { isFull, user }) {
   let requeuedCount = 0;
   for (const { kind } of await transaction.getAll('SELECT DISTINCT kind FROM outbox')) {
     confirmedCount += await removeConfirmedEntries(transaction, { kind, user });
+    confirmedCount += await removeRepeatedDeletions(transaction, { kind });
     requeuedCount += await requeueEntries(transaction, { kind, isFull });
   }
   return { confirmedCount, requeuedCount };

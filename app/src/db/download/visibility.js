@@ -13,8 +13,7 @@ export function listSellerCodes(user) {
 }
 
 async function removeHiddenCustomers(transaction, { visibleIds, previousIds, user, deleteRows }) {
-  // A page can carry rows of a customer that the first page did not list; a later download
-  // sends that customer again in full.
+  // Besides the customers that left, any other unlisted customer whose rows this download wrote.
   const hiddenCustomers = await transaction.getAll(
     `SELECT customerId FROM changed_customers
      UNION SELECT value FROM json_each(?) EXCEPT SELECT value FROM json_each(?)`,

@@ -213,6 +213,8 @@ CREATE TABLE outbox (
   isStored INTEGER NOT NULL DEFAULT 0,
   -- A request has started for this or an earlier syncVersion.
   wasSent INTEGER NOT NULL DEFAULT 0,
+  -- The earliest save that the server has not answered.
+  queuedAt TEXT NOT NULL,
   -- The wire-shaped record without syncVersion. Every retry sends exactly this content.
   payload TEXT NOT NULL,
   PRIMARY KEY (kind, id)
