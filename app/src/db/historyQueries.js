@@ -13,10 +13,12 @@ const SCALES = { ...FIGURE_SCALES, qtyOut: Scale.quantity, qtyBack: Scale.quanti
 
 /**
  * Sums the history of one `kind` in `range` by `dimension` (item, customer or date). `scope` is
- * `{ customerId?, productId?, groupId?, sellerCode? }`. `trend` is null unless `includesTrend`.
+ * `{ customerId?, productId?, groupId?, sellerCode? }`. The rows are ranked by `measure`,
+ * which is also the amount of `trend`. `trend` is null unless `includesTrend`.
  */
 export async function getHistory(database, request) {
   const { scope, kind, dimension, range, includesTax, includesTrend, rowLimit } = request;
+  const { measure = 'sale' } = request;
   const filter = { ...scope, kind, range };
   const sums = { ...buildFigureSums({ includesTax }), ...MOVEMENT_SUMS };
   const page = await getPageWithTotals(database, {
@@ -24,12 +26,12 @@ export async function getHistory(database, request) {
       dimension,
       totalsSql: buildHistoryTotalsSql({ filter, dimension, sums }),
     }),
-    orderSql: dimension === 'date' ? 'id DESC' : 'sale DESC, sortKey',
+    orderSql: dimension === 'date' ? 'id DESC' : `${measure} DESC, sortKey`,
     parameters: { ...bindHistoryFilter(filter), $rowLimit: rowLimit },
     scales: SCALES,
   });
   const trend = includesTrend
-    ? await getHistoryTrend(database, { filter, measure: 'sale', includesTax })
+    ? await getHistoryTrend(database, { filter, measure, includesTax })
     : null;
   return { ...page, trend, request };
 }

@@ -13,9 +13,9 @@ import useReportPeriod from '../hooks/useReportPeriod';
 import useSellerFilter from '../hooks/useSellerFilter';
 import { joinDetails } from '../utils/text';
 
-/** Params: `{ customerId?, productId?, groupId?, period?, kind? }`. */
+/** Params: `{ customerId?, productId?, groupId?, period?, kind?, measure? }`. */
 export default function HistoryScreen({ route, navigation }) {
-  const { period: initialPeriod, kind, ...scopeIds } = route.params ?? {};
+  const { period: initialPeriod, kind, measure, ...scopeIds } = route.params ?? {};
   const { customerId, ...productScope } = scopeIds;
   const formatRange = useRangeFormatter();
   const reportPeriod = useReportPeriod(initialPeriod);
@@ -42,7 +42,12 @@ export default function HistoryScreen({ route, navigation }) {
       trailingIcon="close"
       tone="primary"
       onPress={() =>
-        navigation.replace('History', { ...productScope, kind, period: reportPeriod.period })
+        navigation.replace('History', {
+          ...productScope,
+          kind,
+          measure,
+          period: reportPeriod.period,
+        })
       }
       style={styles.customerChip}
     />
@@ -56,6 +61,7 @@ export default function HistoryScreen({ route, navigation }) {
         scope={{ ...scopeIds, sellerCode: customerId ? null : sellerCode }}
         reportPeriod={reportPeriod}
         initialKind={kind}
+        measure={measure}
         controls={customerChip}
       />
     </Screen>

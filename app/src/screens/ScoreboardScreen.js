@@ -58,6 +58,7 @@ export default function ScoreboardScreen({ navigation }) {
       navigation.navigate('History', {
         [HISTORY_PARAM_BY_DIMENSION[request.dimension]]: id,
         period,
+        measure: request.measure,
       });
 
     return (

@@ -65,6 +65,16 @@ test('a row opens its history with the same period and total', async () => {
   expect(await screen.findByLabelText('Sales, without tax: €220.00')).toBeOnTheScreen();
 });
 
+test('a row ranked by statistical amount opens a history with that total', async () => {
+  await renderScoreboard();
+  await changeOption('radio', 'Statistical');
+
+  await pressButton(/^Wine.*€143.00/);
+
+  expect(await screen.findByLabelText('Statistical, without tax: €143.00')).toBeOnTheScreen();
+  expect(await findRow('House red')).toHaveTextContent(/€143.00/);
+});
+
 test('touching the chart shows the nearest value and its previous one', async () => {
   await renderScoreboard();
 

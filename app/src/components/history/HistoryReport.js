@@ -35,12 +35,13 @@ function narrowHistory({ dimension, id, period }) {
 
 /**
  * The history of `scope`, which is `{ customerId?, productId?, groupId?, sellerCode? }`.
- * `controls` scroll with the list.
+ * `measure` is the amount shown for sales, and `controls` scroll with the list.
  */
 export default function HistoryReport({
   scope,
   reportPeriod,
   initialKind = 'sale',
+  measure = 'sale',
   hasChart = false,
   controls,
 }) {
@@ -56,6 +57,7 @@ export default function HistoryReport({
   const query = usePagedQuery(getHistory, {
     scope,
     kind,
+    measure: kind === 'sale' ? measure : 'sale',
     dimension,
     range,
     includesTax,
@@ -71,6 +73,7 @@ export default function HistoryReport({
       navigation.push('History', {
         ...scopeIds,
         kind,
+        measure,
         ...narrowHistory({ dimension: request.dimension, id, period }),
       });
     const { icon, emptyMessage } = HISTORY_KINDS[request.kind];
@@ -96,7 +99,7 @@ export default function HistoryReport({
           <RankingHeading
             dimension={request.dimension}
             rowCount={totals.rowCount}
-            total={formatMoney(totals.sale)}
+            total={formatMoney(totals[request.measure])}
           >
             {dimensionOptions.length > 1 && (
               <SegmentedControl
@@ -112,6 +115,7 @@ export default function HistoryReport({
           <HistoryRow
             row={row}
             kind={request.kind}
+            measure={request.measure}
             dimension={request.dimension}
             onPress={canNarrow ? () => openRow(row) : undefined}
           />

@@ -7,7 +7,7 @@ import RankingRow from '../reports/RankingRow';
 import { formatSigned } from '../reports/reportText';
 import { HISTORY_KINDS } from './historyKinds';
 
-export default function HistoryRow({ row, kind, dimension, onPress }) {
+export default function HistoryRow({ row, kind, measure, dimension, onPress }) {
   const { formatDate, formatMoney, formatNumber } = useFormatter();
   const { showsAveragePrice, formatUnits, formatDiscount, formatAveragePrice } =
     useFigureFormatter();
@@ -26,7 +26,7 @@ export default function HistoryRow({ row, kind, dimension, onPress }) {
       <Divider />
       <RankingRow
         name={dimension === 'date' ? formatDate(row.id, 'medium') : row.name}
-        value={isSale ? formatMoney(row.sale) : formatSigned(row.qty, formatUnits)}
+        value={isSale ? formatMoney(row[measure]) : formatSigned(row.qty, formatUnits)}
         detail={joinDetails(...details, showsAveragePrice && `Average ${formatAveragePrice(row)}`)}
         trailing={onPress && <Icon name="chevron-forward" size={16} color="textMuted" />}
         onPress={onPress}

@@ -6,6 +6,7 @@ import Divider from '../Divider';
 import { describeTax, formatSigned } from '../reports/reportText';
 import SellerScopeNote from '../reports/SellerScopeNote';
 import SummaryHeadline from '../reports/SummaryHeadline';
+import { describeMeasure, MEASURES } from '../scoreboard/measures';
 import StatRow from '../StatRow';
 import { HISTORY_KINDS } from './historyKinds';
 
@@ -13,14 +14,16 @@ export default function HistorySummaryCard({ history: { totals, trend, request }
   const { formatMoney, formatNumber } = useFormatter();
   const { showsAveragePrice, formatUnits, formatDiscount, formatAveragePrice } =
     useFigureFormatter();
-  const { kind, includesTax, range, scope } = request;
+  const { kind, measure, includesTax, range, scope } = request;
   const { totalName, outName, backName } = HISTORY_KINDS[kind];
   const isSale = kind === 'sale';
+  const secondMeasure = measure === 'sale' ? 'promotion' : 'sale';
+  const subject = MEASURES[measure].title.toLowerCase();
 
   const stats = isSale
     ? [
         { name: 'Units', value: formatNumber(totals.qty) },
-        { name: 'Promotions', value: formatMoney(totals.promotion) },
+        { name: MEASURES[secondMeasure].title, value: formatMoney(totals[secondMeasure]) },
         { name: 'Discounts', value: formatDiscount(totals) },
       ]
     : [
@@ -34,14 +37,16 @@ export default function HistorySummaryCard({ history: { totals, trend, request }
     <Card>
       {isSale ? (
         <SummaryHeadline
-          name={describeTax('Sales', includesTax)}
-          value={formatMoney(totals.sale)}
+          name={describeMeasure(measure, includesTax)}
+          value={formatMoney(totals[measure])}
         />
       ) : (
         <SummaryHeadline name={totalName} value={formatSigned(totals.qty, formatUnits)} />
       )}
       <SellerScopeNote sellerCode={scope.sellerCode} />
-      {trend && <ReportChart isTimeSeries type="bar" subject="sales" trend={trend} range={range} />}
+      {trend && (
+        <ReportChart isTimeSeries type="bar" subject={subject} trend={trend} range={range} />
+      )}
       <Divider />
       <StatRow stats={stats} />
     </Card>

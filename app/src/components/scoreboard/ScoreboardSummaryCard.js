@@ -3,13 +3,12 @@ import useFormatter from '../../hooks/useFormatter';
 import Card from '../Card';
 import ReportChart, { CHART_TYPE_OPTIONS } from '../charts/ReportChart';
 import Divider from '../Divider';
-import { describeTax } from '../reports/reportText';
 import SellerScopeNote from '../reports/SellerScopeNote';
 import SummaryHeadline from '../reports/SummaryHeadline';
 import SegmentedControl from '../SegmentedControl';
 import StatRow from '../StatRow';
 import ChangeSummary from './ChangeSummary';
-import { MEASURES } from './measures';
+import { describeMeasure, MEASURES } from './measures';
 
 export const REPORT_ONLY_VIEW = 'report';
 
@@ -25,7 +24,7 @@ export default function ScoreboardSummaryCard({ scoreboard, preset, view, onChan
     useFigureFormatter();
   const { rows, totals, trend, request } = scoreboard;
   const { measure, dimension, includesTax, range, previousRange, sellerCode } = request;
-  const { title, isTaxed } = MEASURES[measure];
+  const { title } = MEASURES[measure];
   const hasChart = view !== REPORT_ONLY_VIEW;
   const formatAmount = hasChart ? formatWholeMoney : formatMoney;
 
@@ -41,7 +40,7 @@ export default function ScoreboardSummaryCard({ scoreboard, preset, view, onChan
   return (
     <Card>
       <SummaryHeadline
-        name={isTaxed ? describeTax(title, includesTax) : title}
+        name={describeMeasure(measure, includesTax)}
         value={formatWholeMoney(totals.amount)}
       >
         <SegmentedControl

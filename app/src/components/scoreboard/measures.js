@@ -1,3 +1,5 @@
+import { describeTax } from '../reports/reportText';
+
 /** What the scoreboard can rank by. `isCost` amounts are not better when they rise. */
 export const MEASURES = {
   sale: { title: 'Sales', isTaxed: true },
@@ -5,6 +7,11 @@ export const MEASURES = {
   promotion: { title: 'Promotions', isCost: true },
   discount: { title: 'Discounts', isCost: true },
 };
+
+export function describeMeasure(measure, includesTax) {
+  const { title, isTaxed } = MEASURES[measure];
+  return isTaxed ? describeTax(title, includesTax) : title;
+}
 
 /** Returns `{ tone, icon, sign, text, label }` for a result of calculateChange. */
 export function presentChange({ direction, percentage }, { measure, formatPercentage }) {
