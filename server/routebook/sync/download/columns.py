@@ -43,6 +43,7 @@ def _build_column(field: models.Field[Any, Any]) -> Any:
 
 
 def read_wire_rows(queryset: QuerySet[Any], columns: dict[str, Any]) -> list[WireRow]:
-    value_tuples = queryset.values_list(*columns.values())
+    # PostgreSQL plans a cursor for its first rows, so it follows the key's index and does not sort.
+    value_tuples = queryset.values_list(*columns.values()).iterator()
     # The same as dict(zip(names, values)) for each tuple, with no Python frame per row.
     return list(map(dict, map(zip, repeat(tuple(columns)), value_tuples)))

@@ -84,13 +84,9 @@ def load_scope(cursor: Cursor) -> DownloadScope:
     Whatever arrives during paging waits for the next download. A page therefore never holds a
     row whose parent is missing from the id lists of the first page.
     """
-    customer_rows = (
-        Customer.objects.filter(
-            seller_code__in=cursor.seller_codes, assigned_version__lte=cursor.target_version
-        )
-        .order_by("id")
-        .values_list("id", "assigned_version", "assigned_price_list_id", "price_list_version")
-    )
+    customer_rows = Customer.objects.filter(
+        seller_code__in=cursor.seller_codes, assigned_version__lte=cursor.target_version
+    ).values_list("id", "assigned_version", "assigned_price_list_id", "price_list_version")
     customer_versions: dict[str, int] = {}
     price_list_versions: dict[str, int] = {}
     for customer_id, assigned_version, price_list_id, version in customer_rows:
