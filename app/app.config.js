@@ -2,11 +2,17 @@
 module.exports = ({ config }) => {
   const applicationId = process.env.APPLICATION_ID ?? config.android.package;
   const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+  // The plugin uploads source maps, and fails a release build that has no Sentry project.
+  const sentryPlugins = process.env.SENTRY_PROJECT ? ['@sentry/react-native/expo'] : [];
   return {
     ...config,
     ios: { ...config.ios, bundleIdentifier: applicationId },
     android: { ...config.android, package: applicationId },
     extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
-    plugins: [...config.plugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
+    plugins: [
+      ...config.plugins,
+      ...sentryPlugins,
+      ['react-native-maps', { androidGoogleMapsApiKey }],
+    ],
   };
 };

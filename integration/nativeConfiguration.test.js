@@ -1,4 +1,4 @@
-import { execSync } from 'node:child_process';
+import { execSync, spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../dev/stack/paths';
@@ -42,4 +42,19 @@ test('Android has foreground location permissions only', () => {
 
 test('Android keeps the database out of backups', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('neither platform mirrors the English screens on a right-to-left phone', () => {
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+  expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
+test.each(['', 'http://192.168.1.20:8000'])('a release build refuses the address "%s"', (url) => {
+  const { stderr } = spawnSync(process.execPath, ['metro.config.js'], {
+    cwd: path.join(ROOT_DIRECTORY, 'app'),
+    env: { ...process.env, NODE_ENV: 'production', EXPO_PUBLIC_API_URL: url },
+    encoding: 'utf8',
+  });
+
+  expect(stderr).toContain(`must be an https:// URL in a release build, not "${url}"`);
 });
