@@ -12,7 +12,7 @@ const getOrder = (database, id) => getRecord(database, { kind: 'order', id });
 
 async function getOrderCustomer(database, customerId) {
   const row = await database.getFirst(
-    `SELECT id, code, name, legalName, taxId, postalAddress, town, deliveryNotes, creditLimit
+    `SELECT id, code, name, taxId, postalAddress, town, deliveryNotes, creditLimit
      FROM customers WHERE id = ?`,
     [customerId],
   );

@@ -39,7 +39,7 @@ export async function getCustomerAccount(database, { customerId, today }) {
   };
 }
 
-/** `needsTrace` is set once the customer has a copy or the server may hold the receipt. */
+/** `needsAuditTrail` is set once the customer has a copy or the server may hold the receipt. */
 export async function getReceipt(database, { receiptId }) {
   const receipt = await getRecord(database, { kind: 'receipt', id: receiptId });
   if (!receipt) return null;
@@ -48,7 +48,7 @@ export async function getReceipt(database, { receiptId }) {
        (SELECT name FROM sellers WHERE code = ?) AS sellerName`,
     [receiptId, receipt.sellerCode],
   );
-  return { ...receipt, sellerName, needsTrace: receipt.wasSent || isShared === 1 };
+  return { ...receipt, sellerName, needsAuditTrail: receipt.wasSent || isShared === 1 };
 }
 
 /** Returns what the collection form needs. `receipt` is null until `receiptId` is saved. */

@@ -48,8 +48,8 @@ function findProblem({ isLocked, debts, selectedDebts, payments, total, selected
 /**
  * Evaluates the collection form. `debts` are all open ones, credit notes included, and `payments`
  * are `{ text }` as typed. `isLocked` marks a receipt that is no longer editable. `problem` is null
- * when the form can be confirmed. Each of `allocations` has the debt's `invoiceNo` and what is
- * `left` of it.
+ * when the form can be confirmed. Each of `allocations` has the debt's `invoiceNo` and its unpaid
+ * `remainder`.
  */
 export function evaluateCollection({ debts, selectedIds, payments: typedPayments, isLocked }) {
   const selectedDebts = debts.filter((debt) => isPayable(debt) && selectedIds.includes(debt.id));
@@ -63,7 +63,7 @@ export function evaluateCollection({ debts, selectedIds, payments: typedPayments
   const allocations = (problem ? [] : allocatePayment(selectedDebts, total)).map(
     ({ debtId, amount }) => {
       const { invoiceNo, outstanding } = selectedDebts.find((debt) => debt.id === debtId);
-      return { debtId, invoiceNo, amount, left: subtractToZero(outstanding, amount) };
+      return { debtId, invoiceNo, amount, remainder: subtractToZero(outstanding, amount) };
     },
   );
 

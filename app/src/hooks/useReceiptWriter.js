@@ -10,7 +10,7 @@ const RESOLUTION_PHRASES = {
   handedToOffice: 'was rejected and handed to the office',
 };
 
-/** Saves receipts so that money in hand leaves a trace: a remark for the ERP. */
+/** Saves receipts, with a remark for the ERP as the audit trail of a change or a resolution. */
 export default function useReceiptWriter() {
   const { database } = useSession();
   const { formatMoney } = useFormatter();
@@ -32,7 +32,8 @@ export default function useReceiptWriter() {
 
     updateReceipt(previous, fields) {
       const receipt = { ...previous, ...fields };
-      const needsRemark = previous.needsTrace && describeMoney(receipt) !== describeMoney(previous);
+      const needsRemark =
+        previous.needsAuditTrail && describeMoney(receipt) !== describeMoney(previous);
       const remark =
         needsRemark && createRemark(previous, `was changed to ${describeMoney(receipt)}.`);
       return saveReceipt(database, { receipt, remark });

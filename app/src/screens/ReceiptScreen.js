@@ -39,7 +39,7 @@ export default function ReceiptScreen({ navigation, route }) {
     navigation.navigate('Collection', { customerId: receipt.customerId, receiptId });
 
   const [deleteReceipt] = useGuardedAction(async () => {
-    if (receipt.needsTrace) return setPendingResolution('voided');
+    if (receipt.needsAuditTrail) return setPendingResolution('voided');
     if (!(await requestConfirmation(DELETE_CONFIRMATION))) return;
     try {
       await deleteUnsentReceipt(database, { receiptId });

@@ -23,8 +23,8 @@ function evaluatePayments(debts, ...texts) {
 
 test('120 settles the older debt and leaves 30 of the newer one', () => {
   expect(evaluatePayments([NEWER, OLDER], '120').allocations).toEqual([
-    { debtId: 'older', invoiceNo: 'older', amount: '100.00', left: '0.00' },
-    { debtId: 'newer', invoiceNo: 'newer', amount: '20.00', left: '30.00' },
+    { debtId: 'older', invoiceNo: 'older', amount: '100.00', remainder: '0.00' },
+    { debtId: 'newer', invoiceNo: 'newer', amount: '20.00', remainder: '30.00' },
   ]);
 });
 

@@ -44,6 +44,16 @@ test('a manager sees a total for each seller', async () => {
   expect(screen.getByText('Marta Vidal')).toBeOnTheScreen();
 });
 
+test('the PDF gives the amount of each method on a mixed receipt', async () => {
+  const { services } = await renderDaySummary([MIXED_RECEIPT]);
+
+  await pressButton('Share PDF');
+
+  expect(services.documentPrinter.shareDocument.mock.calls[0][0].html).toContain(
+    'Cash €15.00 + Cheque €10.00 · 77',
+  );
+});
+
 test('an empty day leads to the day before', async () => {
   await renderDaySummary([buildReceipt({ date: '2027-01-10' })]);
 

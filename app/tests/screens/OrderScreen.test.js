@@ -158,6 +158,14 @@ describe('a Rejected order', () => {
     await expectText('The delivery date is in the past.');
   });
 
+  test('can be repeated', async () => {
+    await renderOrder(REJECTED);
+
+    await pressButton('Repeat order');
+
+    await expectText('1 product added at today’s prices.');
+  });
+
   test('is marked discarded', async () => {
     const { database } = await renderOrder(REJECTED);
 

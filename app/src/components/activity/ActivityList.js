@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { calculateShare } from '../../domain/reportFigures';
+import { getRecordCustomer } from '../../domain/recordCustomer';
 import useFormatter from '../../hooks/useFormatter';
 import useManagedSellers from '../../hooks/useManagedSellers';
 import useSession from '../../hooks/useSession';
@@ -44,7 +45,7 @@ function listSections({ groups, request }) {
 function EntrySheet({ entry, onClose }) {
   if (entry.kind === 'visit') return <VisitSheet visitId={entry.id} onClose={onClose} />;
   if (!isUnsent(entry)) return <RemarkViewSheet remark={entry} onClose={onClose} />;
-  const customer = { id: entry.customerId, code: entry.customerCode, name: entry.customerName };
+  const customer = getRecordCustomer(entry);
   return <RemarkSheet customer={customer} remarkId={entry.id} onClose={onClose} />;
 }
 

@@ -11,8 +11,8 @@ import Row from '../Row';
 
 const BAND_COLORS = ['primary', 'accent', 'warning', 'danger'];
 
-/** The open amount split by days overdue. */
-export default function AgeingCard({ debts }) {
+/** The open amount split by days overdue. `overdue` is the customer's overdue total. */
+export default function AgeingCard({ debts, overdue }) {
   const colors = useColors();
   const { formatMoney } = useFormatter();
   const bands = calculateAgeing(debts, useToday())
@@ -20,8 +20,12 @@ export default function AgeingCard({ debts }) {
     .filter(({ amount }) => amount !== '0.00');
   if (bands.length === 0) return null;
 
+  const overdueLabel = overdue !== '0.00' && (
+    <AppText variant="label" color="danger">{`${formatMoney(overdue)} overdue`}</AppText>
+  );
+
   return (
-    <Card title="Ageing">
+    <Card title="Ageing" accessory={overdueLabel}>
       <View style={styles.bar}>
         {bands.map(({ name, amount, backgroundColor }) => (
           <View

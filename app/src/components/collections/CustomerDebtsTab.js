@@ -33,7 +33,7 @@ export default function CustomerDebtsTab({ customer }) {
     if (debts.length === 0) return <NoOpenDebts />;
     return (
       <>
-        <AgeingCard debts={debts} />
+        <AgeingCard debts={debts} overdue={balance.overdue} />
         <SectionHeading title="Open debts" detail={formatMoney(balance.openDebt)} />
       </>
     );

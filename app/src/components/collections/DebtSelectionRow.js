@@ -20,7 +20,7 @@ export default function DebtSelectionRow({
   onOpen,
 }) {
   const { formatMoney } = useFormatter();
-  const isSettled = allocation?.left === '0.00';
+  const isSettled = allocation?.remainder === '0.00';
 
   return (
     <Row gap="none" align="stretch">
@@ -42,7 +42,7 @@ export default function DebtSelectionRow({
           <AppText variant="bodyStrong">{formatMoney(debt.outstanding)}</AppText>
           {isSettled && <Badge text="Settled" icon="checkmark" tone="success" />}
           {allocation && !isSettled && (
-            <Badge text={`${formatMoney(allocation.left)} left`} tone="warning" />
+            <Badge text={`${formatMoney(allocation.remainder)} left`} tone="warning" />
           )}
           {isUnpaid && <Badge text="Not reached" />}
         </Column>

@@ -38,7 +38,7 @@ export default function ReceiptResolutionSheet({ receipt, resolution, onClose })
   const isLocked = !receipt.isEditable && !receipt.resolution;
   const lacksReason = isVoiding && note.trim() === '';
 
-  const [submit, isSaving] = useGuardedAction(async () => {
+  const [submitResolution, isSaving] = useGuardedAction(async () => {
     setIsValidated(true);
     if (lacksReason) return;
     await resolveReceipt(receipt, { resolution, resolutionNote: note.trim() });
@@ -56,7 +56,7 @@ export default function ReceiptResolutionSheet({ receipt, resolution, onClose })
           variant={isVoiding ? 'danger' : 'primary'}
           disabled={isLocked}
           isLoading={isSaving}
-          onPress={submit}
+          onPress={submitResolution}
         />
       }
     >

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { RecordLockedError, saveRecord } from '../../db/outbox';
+import { getRecordCustomer } from '../../domain/recordCustomer';
 import useDialogs from '../../hooks/useDialogs';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useGuardedAction from '../../hooks/useGuardedAction';
@@ -27,12 +28,11 @@ export default function IncidentForm({ title, orders, incident, productId }) {
   const [id] = useState(createId);
   const form = useIncidentForm({ orders, incident, productId });
   const markSaved = useDiscardGuard(form.hasTypedInput);
-  const { customerId, customerCode, customerName } = form.order;
 
   const [saveIncident, isSaving] = useGuardedAction(async () => {
     const fields = form.validateFields();
     if (!fields) return;
-    const customer = { id: customerId, code: customerCode, name: customerName };
+    const customer = getRecordCustomer(form.order);
     const record = { ...(incident ?? createRecord(customer, { id, resolution: null })), ...fields };
     try {
       await saveRecord(database, { kind: 'incident', record });
@@ -52,7 +52,7 @@ export default function IncidentForm({ title, orders, incident, productId }) {
 
   return (
     <Screen
-      header={<BackHeader title={title} subtitle={customerName} />}
+      header={<BackHeader title={title} subtitle={form.order.customerName} />}
       footer={
         <Button
           title="Save incident"

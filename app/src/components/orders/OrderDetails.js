@@ -8,6 +8,7 @@ import useSession from '../../hooks/useSession';
 import { formatCount, joinDetails } from '../../utils/text';
 import BackHeader from '../BackHeader';
 import Banner from '../Banner';
+import Button from '../Button';
 import Chip from '../Chip';
 import List from '../List';
 import Screen from '../Screen';
@@ -37,7 +38,7 @@ export default function OrderDetails({ order, customer, productsById, hasUnsaved
     { errorMessage: 'The PDF could not be made. Try again.' },
   );
   const hasActions = !isManager && (customer !== null || order.isEditable);
-  const isWithOffice = order.isEffective && !order.isEditable;
+  const isSubmitted = order.isEffective && !order.isEditable;
 
   const header = (
     <BackHeader
@@ -60,7 +61,7 @@ export default function OrderDetails({ order, customer, productsById, hasUnsaved
     <OrderFooter
       order={order}
       actions={actions}
-      canRequestCorrection={isWithOffice}
+      canRequestCorrection={isSubmitted}
       onRequestCorrection={() => setIsCorrectionOpen(true)}
     />
   );
@@ -74,6 +75,16 @@ export default function OrderDetails({ order, customer, productsById, hasUnsaved
         />
       )}
       <OrderStatusCard order={order} />
+      {/* Not in the footer, where the second tap of a double "Send again" would reach it. */}
+      {hasActions && order.isEditable && customer && (
+        <Button
+          title="Repeat order"
+          icon="repeat"
+          variant="text"
+          size="small"
+          onPress={actions.repeatOrder}
+        />
+      )}
     </>
   );
 
@@ -95,7 +106,7 @@ export default function OrderDetails({ order, customer, productsById, hasUnsaved
         <SavedLineMenu
           order={order}
           line={menuLine}
-          canReportIncident={hasActions && isWithOffice}
+          canReportIncident={hasActions && isSubmitted}
           onClose={() => setMenuLine(null)}
         />
       )}

@@ -28,16 +28,8 @@ export default function OrderFooter({ order, actions, canRequestCorrection, onRe
         variant="dangerSecondary"
         onPress={deleteOrder}
       />
-      {order.status === 'Rejected' ? (
+      {order.status === 'Rejected' && (
         <Button title="Send again" variant="secondary" flex onPress={resendOrder} />
-      ) : (
-        <Button
-          title="Repeat"
-          label="Repeat order"
-          variant="secondary"
-          flex
-          onPress={repeatOrder}
-        />
       )}
       <Button title="Edit order" flex onPress={editOrder} />
     </Row>

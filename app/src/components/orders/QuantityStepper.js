@@ -52,7 +52,14 @@ export default function QuantityStepper({ line, lineActions, onFocus, onBlur, st
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', maxWidth: '100%', borderRadius: Radius.control, borderWidth: 1 },
+  box: {
+    flexDirection: 'row',
+    // Without a fixed height, Yoga lets the growing input stretch the box across its parent row.
+    height: Size.touchTarget + 2,
+    maxWidth: '100%',
+    borderRadius: Radius.control,
+    borderWidth: 1,
+  },
   input: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,3 +1,4 @@
+import { formatAddress } from '../../domain/contactLinks';
 import { calculateLineTotals } from '../../domain/orderTotals';
 import { sumDecimals } from '../../utils/decimal';
 import {
@@ -52,7 +53,7 @@ export function renderOrderDocument({ order, customer, companyName, formatter })
   const details = [
     { name: 'Customer', value: joinDetails(order.customerName, order.customerCode) },
     { name: 'Tax ID', value: customer?.taxId },
-    { name: 'Address', value: customer?.postalAddress },
+    { name: 'Address', value: customer && formatAddress(customer) },
     { name: 'Order date', value: formatDate(order.date, 'medium') },
     { name: 'Delivery date', value: formatDate(order.deliveryDate, 'medium') },
     { name: 'Delivery note', value: order.deliveryNote },

@@ -1,4 +1,5 @@
 import { getRecord } from '../../db/records';
+import { getRecordCustomer } from '../../domain/recordCustomer';
 import useFormatter from '../../hooks/useFormatter';
 import useLocalQuery from '../../hooks/useLocalQuery';
 import useSession from '../../hooks/useSession';
@@ -19,11 +20,7 @@ export default function VisitSheet({ visitId, onClose }) {
   const visit = query.data;
   if (query.isLoading) return null;
 
-  const customer = visit && {
-    id: visit.customerId,
-    code: visit.customerCode,
-    name: visit.customerName,
-  };
+  const customer = visit && getRecordCustomer(visit);
   const isEditable = !isManager && visit?.isEditable;
   const isNoSale = visit?.outcome === 'noSale';
   if (isEditable && isNoSale && visit.isEffective) {

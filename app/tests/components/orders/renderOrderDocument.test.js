@@ -38,6 +38,12 @@ test('a line shows its quantity, price, discount, tax and net', () => {
   ]);
 });
 
+test('the address includes the town', () => {
+  const customer = buildCustomer({ postalAddress: '1 Quay Street', town: 'Ashcombe' });
+
+  expect(renderHtml({}, customer)).toContain('1 Quay Street, Ashcombe');
+});
+
 test('the comment for the office is left out', () => {
   expect(renderHtml({ comment: 'Slow payer' })).not.toContain('Slow payer');
 });
