@@ -158,7 +158,10 @@ test("a customer's incidents and the incident form", async ({ page, api }) => {
   await openCustomerTab(page, SCENARIO_CUSTOMERS.proposal, 'Incidents');
   await captureWhenVisible(getVisibleText(page, 'No incidents or warnings'), 'incidents-tab-empty');
   await pressButton(page, 'Record incident');
-  await captureWhenVisible(getVisibleText(page, 'No sent orders'), 'incident-form-no-orders');
+  await captureWhenVisible(
+    getVisibleText(page, 'No orders or invoices'),
+    'incident-form-no-orders',
+  );
   await pressButton(page, 'Go back');
   await pressButton(page, /^Back$/);
   await openCustomerTab(page, customer, 'Incidents');
@@ -173,6 +176,15 @@ test("a customer's incidents and the incident form", async ({ page, api }) => {
   await pressButton(page, 'Save incident');
   await pressButton(page, /^Gordal olives.*Pending/);
   await captureWhenVisible(findButton(page, 'Edit incident'), 'incident');
+});
+
+test('an incident on an invoice', async ({ page }) => {
+  await signIn(page);
+  await openCustomerTab(page, SCENARIO_CUSTOMERS.twoDebts, 'Incidents');
+  await pressButton(page, 'Record incident');
+  await captureWhenVisible(page.getByLabel('Units delivered'), 'incident-form-invoice');
+  await pressButton(page, /^Invoice /);
+  await captureSheet(page, 'incident-form-invoices');
 });
 
 for (const fault of ['loading', 'error']) {

@@ -3,8 +3,6 @@ import { removeUnsentRecord, saveRecord } from './outbox';
 import { getRecord } from './records';
 import { getPageWithTotals, toDecimalFields } from './reportSql';
 
-const MAX_ORDER_CHOICES = 50;
-
 const SCALES = {
   soldQty: Scale.quantity,
   deliveredQty: Scale.quantity,
@@ -68,46 +66,26 @@ export async function listIncidents(
   return { ...page, rows: page.rows.map(toIncident) };
 }
 
-/** Returns the incident with its `order` when this phone has it, or null. ERP ids repeat across customers. */
+/**
+ * Returns the incident, or null. Its `order` or `invoiceNo` is set when this phone has what
+ * `orderId` names. ERP ids repeat across customers.
+ */
 export async function getIncident(database, { incidentId, customerId }) {
   const row = await database.getFirst(
     `${INCIDENTS_SQL} WHERE incidents.id = $id AND ($customerId IS NULL OR customerId = $customerId)`,
     { $id: incidentId, $customerId: customerId ?? null },
   );
   if (!row) return null;
+  const parameters = { $customerId: row.customerId, $orderId: row.orderId || null };
   const order = await database.getFirst(
     'SELECT id, date, erpNumber FROM orders WHERE customerId = $customerId AND $orderId IN (id, erpNumber)',
-    { $customerId: row.customerId, $orderId: row.orderId || null },
+    parameters,
   );
-  return { ...toIncident(toDecimalFields(row, SCALES)), order };
-}
-
-/** Returns the customer's latest orders that reached the office, and always `orderId`. */
-async function listDeliverableOrders(database, { customerId, orderId }) {
-  const rows = await database.getAll(
-    `SELECT id, date, erpNumber, customerId, customerCode, customerName, lines,
-       totalNet + totalTax AS total
-     FROM orders
-     WHERE customerId = $customerId AND status IN ('Sent', 'Accepted') AND resolution IS NULL
-     ORDER BY id IS $orderId DESC, date DESC, createdAt DESC LIMIT ${MAX_ORDER_CHOICES}`,
-    { $customerId: customerId, $orderId: orderId ?? null },
+  const invoice = await database.getFirst(
+    'SELECT invoiceNo FROM invoice_lines WHERE customerId = $customerId AND invoiceNo = $orderId LIMIT 1',
+    parameters,
   );
-  return rows.map((row) => ({
-    ...toDecimalFields(row, { total: Scale.amount }),
-    lines: JSON.parse(row.lines),
-  }));
-}
-
-/** Returns what the incident form starts from. `incident` is the stored record of `incidentId`. */
-export async function getIncidentFormData(database, { customerId, orderId, incidentId }) {
-  const incident = incidentId
-    ? await getRecord(database, { kind: 'incident', id: incidentId })
-    : null;
-  const orders = await listDeliverableOrders(database, {
-    customerId: incident?.customerId ?? customerId,
-    orderId: incident?.orderId ?? orderId,
-  });
-  return { incident, orders };
+  return { ...toIncident(toDecimalFields(row, SCALES)), order, invoiceNo: invoice?.invoiceNo };
 }
 
 /** Removes an unsent incident. One that the server rejected is closed there as discarded. */

@@ -21,6 +21,13 @@ export function getSoldFigures(line) {
   return { qty: roundDecimal(unitCount, Scale.quantity), net, discount };
 }
 
+/** Returns the order line fields that give an invoice line's `net`, which may be null. */
+export function convertInvoiceFigures({ qty, price, net }) {
+  const gross = roundDecimal(Big(qty).times(price));
+  const discountValue = subtractDecimals(gross, net ?? gross);
+  return { qty, price, unit: 'unit', discountType: 'amount', discountValue, taxRate: '0' };
+}
+
 /** Returns the figures of a delivery of `qty` units on the terms of `sold`. */
 function prorateDelivery(sold, qty) {
   const prorate = (amount) => roundDecimal(Big(amount).times(qty).div(sold.qty));

@@ -5,7 +5,7 @@ import EmptyState from '../components/EmptyState';
 import IncidentForm from '../components/incidents/IncidentForm';
 import QueryContent from '../components/QueryContent';
 import Screen from '../components/Screen';
-import { getIncidentFormData } from '../db/incidentQueries';
+import { getIncidentFormData } from '../db/incidentFormQueries';
 import useLocalQuery from '../hooks/useLocalQuery';
 
 /** Returns the `{ title, message }` that replaces the form, or null. */
@@ -24,9 +24,9 @@ function findObstacle({ incident, orders }, incidentId) {
   }
   if (orders.length > 0) return null;
   return {
-    title: 'No sent orders',
+    title: 'No orders or invoices',
     message:
-      'An incident is recorded against a line of an order sent from the app. For any other delivery, add a remark.',
+      'An incident is recorded against a line of a sent order or of an invoice. For any other delivery, add a remark.',
   };
 }
 

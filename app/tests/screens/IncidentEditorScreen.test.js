@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { listIncidents } from '../../src/db/incidentQueries';
 import { saveRecord } from '../../src/db/outbox';
 import { startSending } from '../../src/db/uploadQueue';
-import { buildIncident, buildOrder, buildOrderLine } from '../support/builders';
+import { buildIncident, buildInvoiceLine, buildOrder, buildOrderLine } from '../support/builders';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { REFERENCE_TABLES } from '../support/reportTables';
@@ -57,6 +57,30 @@ test('a short delivery of the chosen line is queued with its differences', async
       discountDiff: '-3.00',
     },
   ]);
+});
+
+test('an order taken outside the app is reported against its invoice', async () => {
+  const invoiceLines = [buildInvoiceLine({ net: '27.00' })];
+  const { database } = await renderEditor({ tables: { orders: [], invoiceLines } });
+
+  await fillField('Units delivered', '2');
+  await pressButton('Save incident');
+
+  expect(await loadIncidents(database)).toMatchObject([
+    { orderId: 'INV-1', soldQty: '3.000', amountDiff: '-9.00', discountDiff: '-1.00' },
+  ]);
+});
+
+test('an incident on an invoice reopens on that invoice', async () => {
+  const record = { ...INCIDENT, orderId: 'INV-1' };
+
+  await renderEditor({
+    tables: { invoiceLines: [buildInvoiceLine({ net: null })] },
+    params: INCIDENT_PARAMS,
+    prepare: (database) => saveRecord(database, { kind: 'incident', record }),
+  });
+
+  expect(await screen.findByRole('button', { name: /Invoice INV-1/ })).toBeOnTheScreen();
 });
 
 test.each([
@@ -117,7 +141,7 @@ test('an incident that is sent while it is edited says so', async () => {
 });
 
 test.each([
-  ['No sent orders', { tables: { orders: [] } }],
+  ['No orders or invoices', { tables: { orders: [] } }],
   [
     'This incident cannot be changed',
     { tables: { incidents: [INCIDENT] }, params: INCIDENT_PARAMS },

@@ -2,7 +2,7 @@ import useFormatter from '../../hooks/useFormatter';
 import { formatSigned } from '../reports/reportText';
 import StatRow from '../StatRow';
 
-export const AMOUNT_DIFFERENCES = [
+const AMOUNT_DIFFERENCES = [
   { field: 'amountDiff', name: 'Amount' },
   { field: 'promoDiff', name: 'Promotion' },
   { field: 'discountDiff', name: 'Discount' },

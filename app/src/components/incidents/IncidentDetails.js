@@ -13,8 +13,17 @@ import QuantityComparison from './QuantityComparison';
 
 export default function IncidentDetails({ incident }) {
   const { formatDate } = useFormatter();
-  const { customerId, productId, order, date, note, status, rejectionReason, resolution } =
-    incident;
+  const {
+    customerId,
+    productId,
+    order,
+    invoiceNo,
+    date,
+    note,
+    status,
+    rejectionReason,
+    resolution,
+  } = incident;
   const links = [
     order && {
       screen: 'Order',
@@ -61,7 +70,10 @@ export default function IncidentDetails({ incident }) {
       <Card title="Details">
         <DetailRow name="Date" value={date && formatDate(date, 'medium')} />
         <DetailRow name="Recorded by" value={incident.authorName ?? 'The office'} />
-        {!order && !incident.authorName && <DetailRow name="Order" value={incident.orderId} />}
+        {invoiceNo && <DetailRow name="Invoice" value={invoiceNo} />}
+        {!order && !invoiceNo && !incident.authorName && (
+          <DetailRow name="Order" value={incident.orderId} />
+        )}
         {Boolean(note) && (
           <>
             <Divider />

@@ -18,11 +18,17 @@ export default function OrderLinePicker({ orders, order, line, onPickOrder, onPi
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
-  const describeOrder = ({ id, date, erpNumber, lines, total }) => ({
-    value: id,
-    title: `Order of ${formatDate(date, 'medium')}`,
-    subtitle: joinDetails(erpNumber, formatCount(lines.length, 'line'), formatMoney(total)),
-  });
+  function describeOrder({ id, isInvoice, date, erpNumber, lines, total }) {
+    const dateText = date && formatDate(date, 'medium');
+    const lineCountText = formatCount(lines.length, 'line');
+    return isInvoice
+      ? { value: id, title: `Invoice ${id}`, subtitle: joinDetails(dateText, lineCountText) }
+      : {
+          value: id,
+          title: `Order of ${dateText}`,
+          subtitle: joinDetails(erpNumber, lineCountText, formatMoney(total)),
+        };
+  }
   function describeLine(orderLine) {
     const { qty, net } = getSoldFigures(orderLine);
     const subtitle = joinDetails(`Sold ${formatUnits(qty)}`, formatMoney(net), orderLine.promo);
@@ -31,13 +37,13 @@ export default function OrderLinePicker({ orders, order, line, onPickOrder, onPi
   const orderText = describeOrder(order);
   const lineText = line
     ? describeLine(line)
-    : { title: 'Choose the item', subtitle: 'Which line of the order was wrong?' };
+    : { title: 'Choose the item', subtitle: 'Which line was wrong?' };
 
   return (
     <Card style={styles.card}>
       <DividedList>
         <ListRow
-          icon="cart"
+          icon={order.isInvoice ? 'document-text' : 'cart'}
           title={orderText.title}
           subtitle={orderText.subtitle}
           hasChevron
@@ -54,7 +60,7 @@ export default function OrderLinePicker({ orders, order, line, onPickOrder, onPi
       </DividedList>
       {openSheet === 'order' && (
         <OptionSheet
-          title="Order"
+          title="Order or invoice"
           options={orders.map(describeOrder)}
           value={order.id}
           onChange={onPickOrder}
