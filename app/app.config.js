@@ -2,8 +2,9 @@
 module.exports = ({ config }) => {
   const applicationId = process.env.APPLICATION_ID ?? config.android.package;
   const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+  const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
   // The plugin uploads source maps, and fails a release build that has no Sentry project.
-  const sentryPlugins = process.env.SENTRY_PROJECT ? ['@sentry/react-native/expo'] : [];
+  const sentryPlugins = project ? [['@sentry/react-native/expo', { organization, project }]] : [];
   return {
     ...config,
     ios: { ...config.ios, bundleIdentifier: applicationId },
