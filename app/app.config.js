@@ -2,7 +2,8 @@
 module.exports = ({ config }) => {
   const applicationId = process.env.APPLICATION_ID ?? config.android.package;
   const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
   // The plugin uploads source maps, and fails a release build that has no Sentry project.
   const sentryPlugins = project ? [['@sentry/react-native/expo', { organization, project }]] : [];
   return {
