@@ -52,6 +52,15 @@ class UserManager(BaseUserManager["User"]):
     def get_by_natural_key(self, username: str | None) -> "User":
         return self.get(email=self.normalize_email(username))
 
+    def derive_id(self, email: str) -> uuid.UUID:
+        """Return the id for a new user with `email`.
+
+        A phone keeps unsent work under the user's id, so a user who is added again after a database
+        restore must get the same one. It is taken if an earlier user has since changed address.
+        """
+        derived_id = uuid.uuid5(uuid.NAMESPACE_URL, f"mailto:{email}")
+        return uuid.uuid4() if self.filter(pk=derived_id).exists() else derived_id
+
     def create_user(self, email: str, password: str | None = None, **fields: Any) -> "User":
         user = self.model(email=email, **fields)
         user.set_password(password)
@@ -64,7 +73,7 @@ class UserManager(BaseUserManager["User"]):
 
 
 class User(AbstractBaseUser, PermissionsMixin):
-    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    id = models.UUIDField(primary_key=True, editable=False)
     email = models.EmailField("e-mail", unique=True)
     name = models.CharField(max_length=200)
     role = models.CharField(max_length=10, choices=Role, default=Role.SELLER)
@@ -96,6 +105,8 @@ class User(AbstractBaseUser, PermissionsMixin):
     def save(self, *args: Any, **kwargs: Any) -> None:
         """Save the user, and sign out their devices after a deactivation or password change."""
         self.email = UserManager.normalize_email(self.email)
+        if self.pk is None:
+            self.pk = User.objects.derive_id(self.email)
         # set_password() leaves _password set until the next save; a hash upgrade does not.
         is_password_changed = self._password is not None or not self.has_usable_password()
         super().save(*args, **kwargs)
