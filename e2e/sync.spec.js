@@ -6,7 +6,9 @@ import {
   goOffline,
   goOnline,
   LOGINS,
+  openMoreLink,
   openTab,
+  pressButton,
   SCENARIO_CUSTOMERS,
   SCENARIO_PRODUCTS,
   signIn,
@@ -39,7 +41,7 @@ test('acceptance check 1: a full sync brings customers, products and debts', asy
   await submitSignIn(page);
   await expect(getHeading(page, 'Ready to go')).toBeVisible(SYNC_TIMEOUT);
 
-  await Promise.all([page.waitForResponse(/mode=full/), getButton(page, 'Full').click()]);
+  await Promise.all([page.waitForResponse(/mode=full/), pressButton(page, 'Full')]);
 
   await expect(page.getByText('Sales history downloaded')).toBeVisible(SYNC_TIMEOUT);
   await expect(page.getByLabel(`Customers: ${tables.customers.length}`)).toBeVisible();
@@ -52,7 +54,7 @@ test('offline, a sync says so and the order stays Ready', async ({ page }) => {
   await signInWithUnsentOrder(page);
   await goOffline(page);
 
-  await getButton(page, 'Changes only').click();
+  await pressButton(page, 'Changes only');
 
   await expectText(page, OFFLINE_MESSAGE);
   await expectText(page, /^Ready$/);
@@ -83,7 +85,7 @@ test('20 seconds without an answer end in the timeout state', async ({ page }) =
   await signInWithUnsentOrder(page);
   await holdRequests(page, /\/health$|\/sync\/download/);
 
-  await getButton(page, 'Changes only').click();
+  await pressButton(page, 'Changes only');
 
   await expect(getHeading(page, 'No answer in time')).toBeVisible(SYNC_TIMEOUT);
   await expectText(page, OFFLINE_MESSAGE);
@@ -93,11 +95,11 @@ test('20 seconds without an answer end in the timeout state', async ({ page }) =
 test('after a 5xx, only Retry sends the order', async ({ page, backend }) => {
   await signInWithUnsentOrder(page);
   await failRequests(page, '**/sync/upload', 503, { times: 1 });
-  await getButton(page, 'Changes only').click();
+  await pressButton(page, 'Changes only');
   await expect(getButton(page, 'Retry')).toBeVisible();
   expect(backend.erp.listReceivedDocuments()).toEqual([]);
 
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
 
   await expect(getVisibleText(page, /^Accepted$/)).toBeVisible(SYNC_TIMEOUT);
 });
@@ -106,9 +108,9 @@ test('an order whose response was lost is booked once', async ({ page, backend }
   await signInWithUnsentOrder(page);
   const loseResponse = (route) => route.fetch().then(() => route.abort());
   await page.route('**/sync/upload', loseResponse, { times: 1 });
-  await Promise.all([page.waitForEvent('requestfailed'), getButton(page, 'Changes only').click()]);
+  await Promise.all([page.waitForEvent('requestfailed'), pressButton(page, 'Changes only')]);
 
-  await getButton(page, 'Changes only').click();
+  await pressButton(page, 'Changes only');
 
   await expect(getVisibleText(page, /^Accepted$/)).toBeVisible(SYNC_TIMEOUT);
   expect(backend.erp.listReceivedDocuments('order')).toHaveLength(1);
@@ -117,10 +119,10 @@ test('an order whose response was lost is booked once', async ({ page, backend }
 test('a 401 returns to sign-in, and the unsent order is there afterwards', async ({ page }) => {
   await signInWithUnsentOrder(page);
   await failRequests(page, '**/sync/upload', 401, { times: 1 });
-  await getButton(page, 'Changes only').click();
+  await pressButton(page, 'Changes only');
 
   await page.getByLabel('Password', { exact: true }).fill(LOGINS.marta.password);
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
 
   await expect(getSyncPill(page)).toHaveText(/1 to send/);
 });
@@ -129,8 +131,7 @@ test('a second user on the phone sees nothing of the first, whose queue survives
   page,
 }) => {
   async function signOut(confirmLabel) {
-    await openTab(page, 'More');
-    await getButton(page, 'Sign out').click();
+    await openMoreLink(page, 'Sign out');
     await getButton(page.getByRole('alertdialog'), confirmLabel).click();
     await expect(getButton(page, 'Sign in')).toBeVisible();
   }
@@ -157,7 +158,7 @@ test("a Rejected order shows the ERP's reason and opens its editor", async ({ pa
   await getSyncPill(page).click();
   await expect(page.getByText(`${product.name} is no longer sold.`)).toBeVisible();
 
-  await getButton(page, 'Edit order').click();
+  await pressButton(page, 'Edit order');
 
   await expect(page.getByRole('textbox', { name: `Quantity of ${product.name}` })).toHaveValue('3');
 });

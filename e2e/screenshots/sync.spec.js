@@ -8,13 +8,13 @@ import {
   goOffline,
   goOnline,
   LOGINS,
+  pressButton,
   SCENARIO_CUSTOMERS,
   SCENARIO_PRODUCTS,
   signIn,
   submitSignIn,
   test,
 } from '../support';
-import { getButton } from '../support/orderActions';
 import {
   failRequests,
   getHeading,
@@ -44,7 +44,7 @@ test('first sync', async ({ page }) => {
 
   await page.unrouteAll();
   const releasePage = await holdSecondPage(page);
-  await getButton(page, 'Full').click();
+  await pressButton(page, 'Full');
   await expect(page.getByText(/^Sales history: /)).toBeVisible(TIMEOUT);
   await captureState(page, 'Getting ready…', 'sync-first-running');
 
@@ -69,7 +69,7 @@ test('a working day', async ({ page, api }) => {
   await captureState(page, 'Needs your attention', 'sync-pending');
 
   const releasePage = await holdSecondPage(page);
-  await getButton(page, 'Full').click();
+  await pressButton(page, 'Full');
   await expect(page.getByText(/^Sales history: /)).toBeVisible(TIMEOUT);
   await captureState(page, 'Syncing…', 'sync-running');
 
@@ -87,11 +87,11 @@ test('failures', async ({ page }) => {
   await expect(getHeading(page, '1 to send')).toBeVisible();
 
   await failRequests(page, /\/health$|\/sync\/download/, 500);
-  await getButton(page, 'Changes only').click();
+  await pressButton(page, 'Changes only');
   await captureState(page, 'Sync failed', 'sync-server-error');
 
   await holdRequests(page, /\/health$|\/sync\/download/);
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await captureState(page, 'No answer in time', 'sync-timeout');
 });
 
@@ -104,10 +104,10 @@ test('a conflict', async ({ page, api }) => {
     await api.upload({ orders: [{ ...order, comment: 'From another phone' }] });
     await route.continue();
   });
-  await getButton(page, 'Changes only').click();
+  await pressButton(page, 'Changes only');
   await captureState(page, 'Needs your attention', 'sync-conflict');
 
-  await getButton(page, 'Dismiss').click();
+  await pressButton(page, 'Dismiss');
   await captureState(page, 'Dismiss your change?', 'sync-conflict-dismiss');
 });
 
