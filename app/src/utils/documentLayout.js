@@ -33,7 +33,7 @@ export function renderDocumentTotals(totals) {
  * shown when they have a value. `body` is built with the `html` tag.
  */
 export function renderDocument({ companyName, title, details, body }) {
-  const { primary, text, textSecondary, border } = LightColors;
+  const { primary, surface, text, textSecondary, border } = LightColors;
   const page = html`<!doctype html>
     <html>
       <head>
@@ -43,6 +43,10 @@ export function renderDocument({ companyName, title, details, body }) {
         <style>
           @page {
             margin: 14mm;
+          }
+          html {
+            color-scheme: light;
+            background: ${surface};
           }
           body {
             margin: 20px;
