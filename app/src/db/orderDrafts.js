@@ -52,3 +52,12 @@ export async function deleteOrderDraft(transaction, { orderId }) {
   await transaction.run('DELETE FROM order_draft_lines WHERE orderId = ?', [orderId]);
   await transaction.run('DELETE FROM order_drafts WHERE id = ?', [orderId]);
 }
+
+/** Lists the new orders that have lines and were not saved, also of customers that were reassigned. */
+export function listUnfinishedOrders(database) {
+  return database.getAll(
+    `SELECT customerId, header ->> 'customerName' AS customerName, count(*) AS lineCount
+     FROM order_drafts JOIN order_draft_lines ON orderId = order_drafts.id
+     WHERE NOT isCopy GROUP BY order_drafts.id ORDER BY customerName`,
+  );
+}

@@ -1,10 +1,14 @@
 import { buildRepeatItem } from '../domain/orderLines';
 import { calculateOrderTotals } from '../domain/orderValidation';
+import { addCalendarDays } from '../utils/dates';
 import { fromScaledInteger } from '../utils/decimal';
 import { getCustomerBalance } from './customerBalances';
 import { getOrderDraft, hasWorkingCopy } from './orderDrafts';
 import { getProductsById } from './productQueries';
 import { getRecord } from './records';
+
+// An ERP may never report isInvoiced, so an Accepted order counts only this long after delivery.
+const INVOICING_DAY_COUNT = 30;
 
 const ORDER_TOTAL_SQL = 'coalesce(erpTotal, totalNet + totalTax)';
 
@@ -75,8 +79,9 @@ async function getRepeatedItems(database, orderId) {
 export async function getOrderEditorData(database, { customerId, orderId, repeatOrderId, today }) {
   const uninvoiced = await database.getFirst(
     `SELECT coalesce(sum(${ORDER_TOTAL_SQL}), 0) AS total FROM orders
-     WHERE customerId = ? AND isEffective AND NOT isInvoiced AND id != ?`,
-    [customerId, orderId ?? ''],
+     WHERE customerId = ? AND isEffective AND NOT isInvoiced AND id != ?
+       AND (status != 'Accepted' OR deliveryDate >= ?)`,
+    [customerId, orderId ?? '', addCalendarDays(today, -INVOICING_DAY_COUNT)],
   );
   return {
     customer: await getOrderCustomer(database, customerId),

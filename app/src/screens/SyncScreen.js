@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import BackHeader from '../components/BackHeader';
 import Button from '../components/Button';
+import UnfinishedOrdersCard from '../components/orders/UnfinishedOrdersCard';
 import QueryContent from '../components/QueryContent';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
@@ -65,6 +66,7 @@ export default function SyncScreen({ navigation }) {
       )}
       {status.lastSyncAt ? (
         <>
+          {!isManager && <UnfinishedOrdersCard />}
           {!isManager && <UploadsCard {...overview} />}
           <LocalDataCard overview={overview} status={status} />
         </>

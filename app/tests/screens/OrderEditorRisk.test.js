@@ -40,6 +40,17 @@ test('only effective orders that are not invoiced are shown under the bar', asyn
   await expectText('Other orders not yet invoiced: €33.00');
 });
 
+test('an Accepted order counts as invoiced once its delivery is over 30 days past', async () => {
+  const orders = [
+    buildOrder({ deliveryDate: '2026-12-12' }),
+    buildOrder({ id: 'order-2', deliveryDate: '2026-12-11' }),
+  ];
+
+  await renderEditor({ ...NEAR_LIMIT, orders });
+
+  await expectText('Other orders not yet invoiced: €33.00');
+});
+
 test('a customer without a limit has a risk that follows the toggle', async () => {
   await renderProposal({ ...NEAR_LIMIT, customer: { creditLimit: null } });
   await expectText('Risk €1,026.56');
