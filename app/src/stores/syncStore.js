@@ -22,7 +22,7 @@ function hasFailedUpload({ error, progress, uploadSummary }) {
  *   `getUploadSummary` return them.
  */
 export function createSyncStore({ database, apiClient, services, user, token, ...callbacks }) {
-  const { clock, network, crashReporter } = services;
+  const { network, crashReporter } = services;
   const abortController = new AbortController();
   const { signal } = abortController;
   let unsubscribers = [];
@@ -54,7 +54,6 @@ export function createSyncStore({ database, apiClient, services, user, token, ..
       await synchronize({
         database,
         apiClient,
-        clock,
         signal,
         mode,
         includesUpload,

@@ -24,7 +24,7 @@ async function stageAllPages({ database, apiClient, query, signal, onProgress })
  * Downloads and applies one full or differential download, resuming an interrupted one unless a
  * full download must replace it. Returns `{ user, requeuedCount, wasResumed }`.
  */
-export async function downloadChanges({ database, apiClient, clock, mode, signal, onProgress }) {
+export async function downloadChanges({ database, apiClient, mode, signal, onProgress }) {
   const staged = await getStagedDownload(database);
   const wasResumed = staged !== null && (mode === 'diff' || staged.header.isFull);
 
@@ -35,7 +35,7 @@ export async function downloadChanges({ database, apiClient, clock, mode, signal
     await stageAllPages({ database, apiClient, query, signal, onProgress });
   }
   try {
-    return { ...(await applyDownload(database, { now: clock.now() })), wasResumed };
+    return { ...(await applyDownload(database, { now: database.clock.now() })), wasResumed };
   } catch (error) {
     // Pages that cannot be applied would otherwise be resumed forever.
     await database.transaction(discardStagedDownload, { isSilent: true });

@@ -21,8 +21,7 @@ describe.each(['1.0.0'])('the database of release %s', (release) => {
 
   async function runSync() {
     const apiClient = createScriptedApi();
-    const { clock } = database;
-    await synchronize({ database, apiClient, clock, mode: 'diff', includesUpload: true });
+    await synchronize({ database, apiClient, mode: 'diff', includesUpload: true });
     return apiClient;
   }
 

@@ -12,11 +12,10 @@ import { buildDownloadPage, TEST_NOW } from '../support/downloadPages';
 import { createFailure, createScriptedApi, createUploadResponder } from '../support/scriptedApi';
 import { createTestDatabase, seedDatabase } from '../support/testDatabase';
 
-const clock = { now: () => TEST_NOW };
 let database;
 let apiClient;
 
-const runSync = (options) => synchronize({ database, apiClient, clock, mode: 'diff', ...options });
+const runSync = (options) => synchronize({ database, apiClient, mode: 'diff', ...options });
 const listQueries = () => apiClient.download.mock.calls.map(([query]) => query);
 const listProductIds = async () =>
   (await database.getAll('SELECT id FROM products ORDER BY id')).map(({ id }) => id);

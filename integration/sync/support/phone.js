@@ -53,7 +53,6 @@ export async function openPhone({ user, apiBaseUrl, apiClient }) {
       synchronize({
         database: phone.database,
         apiClient,
-        clock,
         mode: 'diff',
         includesUpload: true,
         ...options,
