@@ -22,7 +22,7 @@ export async function openApp(page) {
     }),
     page.goto('/'),
   ]);
-  if (!bundle.ok()) {
+  if (bundle.status() >= 400) {
     const { message } = await (await fetch(bundle.url())).json();
     throw new Error(`The preview bundle does not build: ${message}`);
   }
