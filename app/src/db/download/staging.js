@@ -2,6 +2,9 @@ import { buildFieldSql, joinColumnNames, listColumns } from '../columns';
 import { getSetting, setSetting } from '../settings';
 import { addSearchFields, TABLE_BY_WIRE_NAME } from './syncedTables';
 
+// JavaScript, the native bridge and SQLite each hold a copy of a statement's JSON.
+const ROWS_PER_STATEMENT = 2000;
+
 /**
  * Returns the download that is not applied yet, or null: its `header`, the `cursor` of its next
  * page, `hasMore`, and `stagedCounts`, the staged rows and deletions by wire table name.
@@ -27,9 +30,12 @@ async function appendRows(transaction, { stagingTable, columns, rows }) {
   await transaction.execute(
     `CREATE TABLE IF NOT EXISTS ${stagingTable} (${joinColumnNames(columns)})`,
   );
-  await transaction.run(`INSERT INTO ${stagingTable} ${buildSelectSql(columns)}`, [
-    JSON.stringify(rows),
-  ]);
+  const insertSql = `INSERT INTO ${stagingTable} ${buildSelectSql(columns)}`;
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await transaction.run(insertSql, [
+      JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT)),
+    ]);
+  }
 }
 
 async function stageTable(transaction, { wireName, rows, deletedKeys }) {
