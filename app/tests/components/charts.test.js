@@ -38,5 +38,9 @@ test.each([
   [2, [0, 1]],
   [13, [0, 4, 8, 12]],
 ])('%d points are labelled at %j', (pointCount, expected) => {
-  expect(listLabelIndexes(pointCount)).toEqual(expected);
+  expect(listLabelIndexes(pointCount, 286)).toEqual(expected);
+});
+
+test('a narrow plot has fewer date labels, so that they do not overlap', () => {
+  expect(listLabelIndexes(25, 216)).toEqual([0, 12, 24]);
 });

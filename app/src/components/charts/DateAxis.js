@@ -13,7 +13,7 @@ export default function DateAxis({ points, getX, width }) {
     return { x, textAnchor: 'middle' };
   }
 
-  return listLabelIndexes(points.length).map((index) => (
+  return listLabelIndexes(points.length, width - AXIS_WIDTH).map((index) => (
     <ChartText key={index} y={PLOT_BOTTOM + 18} {...positionLabel(getX(index))}>
       {points[index].axisLabel}
     </ChartText>

@@ -8,6 +8,7 @@ export const PREVIOUS_BAR_OPACITY = 0.6;
 
 const TICK_COUNT = 3;
 const MAX_DATE_LABELS = 4;
+const DATE_LABEL_SPACING = 68;
 const COMPACT_UNITS = [
   { size: 1e9, suffix: 'B' },
   { size: 1e6, suffix: 'M' },
@@ -34,8 +35,9 @@ export function formatCompactNumber(value, formatNumber) {
 }
 
 /** Returns evenly spaced indexes of the points that get a date label, the first and last included. */
-export function listLabelIndexes(pointCount) {
-  const labelCount = Math.min(pointCount, MAX_DATE_LABELS);
+export function listLabelIndexes(pointCount, plotWidth) {
+  const fittingCount = Math.floor(plotWidth / DATE_LABEL_SPACING);
+  const labelCount = Math.min(pointCount, fittingCount, MAX_DATE_LABELS);
   const step = (pointCount - 1) / Math.max(labelCount - 1, 1);
   return Array.from({ length: labelCount }, (_, index) => Math.round(index * step));
 }

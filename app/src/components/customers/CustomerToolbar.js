@@ -21,7 +21,7 @@ export default function CustomerToolbar({
     <Row>
       <SearchField
         label="Search customers"
-        placeholder="Code, name or town"
+        placeholder={isNarrow ? 'Search' : 'Code, name or town'}
         value={searchText}
         onChangeText={onChangeSearchText}
       />

@@ -7,7 +7,7 @@ export default function LocationBanner({ status, onRetry }) {
   const banners = {
     locating: { tone: 'primary', message: 'Finding your position…' },
     denied: {
-      message: 'Allow location to start the route from where you are.',
+      message: 'Allow location to start from here.',
       actionLabel: 'Open settings',
       onAction: links.openSettings,
     },

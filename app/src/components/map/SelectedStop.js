@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { buildDirectionsUrl } from '../../domain/contactLinks';
 import useFormatter from '../../hooks/useFormatter';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import useOpenLink from '../../hooks/useOpenLink';
 import { joinDetails } from '../../utils/text';
 import Badge from '../Badge';
@@ -14,6 +15,7 @@ import Row from '../Row';
 
 export default function SelectedStop({ stop }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const openLink = useOpenLink();
   const { formatDistance } = useFormatter();
 
@@ -33,7 +35,8 @@ export default function SelectedStop({ stop }) {
       <Row>
         <Button
           flex
-          title="Open customer"
+          title={isNarrow ? 'Customer' : 'Open customer'}
+          label="Open customer"
           variant="secondary"
           onPress={() => navigation.navigate('Customer', { customerId: stop.id })}
         />
